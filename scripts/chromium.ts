@@ -10,7 +10,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export function getChromiumPath(): string | undefined {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
 
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
