@@ -1,0 +1,18 @@
+import { shareAsync } from 'expo-sharing';
+
+import { deviceImageSharing } from '@/services/imageSharing';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const URI = 'file:///cache/card.png';
+
+it('shares the file with the PNG type of each platform', async () => {
+  jest.mocked(shareAsync).mockResolvedValue();
+  await deviceImageSharing.shareImage(URI);
+  expect(shareAsync).toHaveBeenLastCalledWith(URI, { mimeType: 'image/png', UTI: 'public.png' });
+});
+
+it('rejects when the share sheet is unavailable', async () => {
+  jest.mocked(shareAsync).mockRejectedValue(new Error('Failed to share the file'));
+  await expect(deviceImageSharing.shareImage(URI)).rejects.toThrow('Failed to share');
+});
