@@ -1,6 +1,7 @@
 /** Renders the app icons and the splash image into `assets/images/`. Run with `npm run icons`. */
 import { chromium } from '@playwright/test';
-import { type Font, openSync } from 'fontkit';
+import { create as parseFont, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { getChromiumPath } from './chromium';
@@ -43,7 +44,7 @@ const BACKGROUND = `
 
 /** Returns the outline of 席, optically centred. */
 function drawCharacter(color: string): string {
-  const font = openSync(FONT_PATH) as Font;
+  const font = parseFont(readFileSync(FONT_PATH)) as Font;
   const glyph = font.glyphForCodePoint('席'.charCodeAt(0));
   const { minX, minY, maxX, maxY } = glyph.bbox;
   const scale = CHARACTER_HEIGHT / (maxY - minY);
