@@ -54,6 +54,19 @@ describe('a full disk', () => {
   });
 });
 
+describe('a failed move', () => {
+  it('does not restore a change that was then reverted', async () => {
+    const records = await launchApp();
+    const originalFavorites = records.favorites.getValue();
+    failOperation('rename');
+    await addFavorite(records);
+    clearFaults();
+    records.favorites.update(() => originalFavorites);
+    await waitForSaves();
+    expect((await loadAfterRelaunch()).favorites).toEqual(OLD_FAVORITES);
+  });
+});
+
 describe('a failed read', () => {
   beforeEach(() => failOperation('read'));
 

@@ -92,6 +92,18 @@ describe('updating', () => {
     expect((await loadAfterRelaunch()).favorites).toEqual([unknownFavorite, NEW_FAVORITE]);
   });
 
+  it('writes once for the changes of one tick', async () => {
+    const storage = createFileStorage();
+    const setSpy = jest.spyOn(storage, 'set');
+    const records = createRecords(storage);
+    await loadRecords(records);
+    await Promise.all([
+      addFavorite(records),
+      addFavorite(records, { toastId: 't002', savedAt: 2 }),
+    ]);
+    expect(setSpy).toHaveBeenCalledTimes(1);
+  });
+
   it('ends 1,000 rapid changes with the last one on disk', async () => {
     const records = await launchApp();
     for (let streak = 1; streak <= 1000; streak++) {
