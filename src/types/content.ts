@@ -72,14 +72,7 @@ export interface FishRule extends IllustratedEntry {
 }
 
 export type CategoryId =
-  | 'opening'
-  | 'superior'
-  | 'elder'
-  | 'wedding'
-  | 'business'
-  | 'friends'
-  | 'family'
-  | 'farewell';
+  'opening' | 'superior' | 'elder' | 'wedding' | 'business' | 'friends' | 'family' | 'farewell';
 
 export interface Toast extends Entry {
   category: CategoryId;
@@ -144,12 +137,7 @@ export interface SafetyTopic extends Entry {
 
 /** `honour` is the top seat of a table that has no host and guest roles. */
 export type ReaderSeat =
-  | 'chief-host'
-  | 'deputy-host'
-  | 'chief-guest'
-  | 'other-guest'
-  | 'junior'
-  | 'honour';
+  'chief-host' | 'deputy-host' | 'chief-guest' | 'other-guest' | 'junior' | 'honour';
 
 export interface BriefingMoment {
   when: string;
@@ -205,13 +193,7 @@ export interface EntryReference {
 }
 
 export type QuestionTopic =
-  | 'seating'
-  | 'flow'
-  | 'manners'
-  | 'fish'
-  | 'occasions'
-  | 'regions'
-  | 'health';
+  'seating' | 'flow' | 'manners' | 'fish' | 'occasions' | 'regions' | 'health';
 
 export interface Question {
   id: string;
@@ -233,3 +215,8 @@ export interface Phrase {
   pinyin: string[];
   english: string;
 }
+
+/** Identifies the lines of one phrase card. A `tea-line` belongs to a role of an occasion. */
+export type PhraseReference =
+  | { kind: 'toast' | 'decline' | 'waiter' | 'situation' | 'fish' | 'term'; id: string }
+  | { kind: 'tea-line'; sceneId: SceneId; roleId: string };

@@ -1,0 +1,35 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import ioniconsGlyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import subsetFont from 'subset-font';
+
+import { getBrushText, getSerifText } from './fontText';
+import { ICON_NAMES } from './iconNames';
+
+const OUTPUT_DIRECTORY = 'assets/fonts';
+const SOURCE_FONTS = {
+  RuxiSerif: '@expo-google-fonts/noto-serif-sc/600SemiBold/NotoSerifSC_600SemiBold.ttf',
+  RuxiBrush: '@expo-google-fonts/ma-shan-zheng/400Regular/MaShanZheng_400Regular.ttf',
+  RuxiIcons: '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf',
+};
+
+async function writeSubset(family: keyof typeof SOURCE_FONTS, text: string): Promise<void> {
+  const source = readFileSync(require.resolve(SOURCE_FONTS[family]));
+  const subset = await subsetFont(source, text, {
+    targetFormat: 'sfnt',
+    keepFeatures: ['kern'],
+    noHinting: true,
+  });
+  writeFileSync(`${OUTPUT_DIRECTORY}/${family}.ttf`, subset);
+  console.log(`${family}: ${new Set(text).size} characters, ${subset.length} bytes`);
+}
+
+async function buildFonts(): Promise<void> {
+  const iconGlyphs = Object.fromEntries(ICON_NAMES.map((name) => [name, ioniconsGlyphs[name]]));
+  writeFileSync(`${OUTPUT_DIRECTORY}/icon-glyphs.json`, `${JSON.stringify(iconGlyphs, null, 2)}\n`);
+  await writeSubset('RuxiIcons', String.fromCodePoint(...Object.values(iconGlyphs)));
+  await writeSubset('RuxiSerif', getSerifText());
+  await writeSubset('RuxiBrush', getBrushText());
+}
+
+void buildFonts();

@@ -1,0 +1,30 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { useTheme } from '@/contexts/ThemeContext';
+
+/** A themed input in the system font: the bundled subsets cannot cover what a user types. */
+export function AppTextInput({ style, ...inputProps }: TextInputProps & { ref?: Ref<TextInput> }) {
+  const { colors, isDark } = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.accent}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={1.3}
+      {...inputProps}
+      style={[styles.input, { color: colors.text }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { CONTENT_COLUMN, GUTTER, SPACING } from '@/styles/tokens';
+
+import { Header, type HeaderAction } from './Header';
+
+interface ScreenProps {
+  title: string;
+  /** `tab` has no way back and sits on the tab bar; `task` shows a cross in place of the arrow. */
+  kind?: 'page' | 'tab' | 'task';
+  action?: HeaderAction;
+  /** Pinned under the body, within reach of a thumb. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a screen: header, body and footer, clear of the system bars. */
+export function Screen({ title, kind = 'page', action, footer, children }: ScreenProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+
+  const leftActions: Record<typeof kind, HeaderAction | undefined> = {
+    page: { icon: 'chevron-back', label: t('common.back'), onPress: () => navigation.goBack() },
+    task: { icon: 'close', label: t('common.close'), onPress: () => navigation.goBack() },
+    tab: undefined,
+  };
+
+  return (
+    <View style={[styles.screen, kind !== 'tab' && { paddingBottom: insets.bottom }]}>
+      <Header title={title} leftAction={leftActions[kind]} rightAction={action} />
+      {children}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  footer: {
+    ...CONTENT_COLUMN,
+    gap: SPACING.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+}));

@@ -1,0 +1,10 @@
+import { Linking } from 'react-native';
+
+export interface DialerService {
+  /** Hands `phoneNumber` to the phone app, which asks before calling. Rejects when there is none. */
+  openDialer(phoneNumber: string): Promise<void>;
+}
+
+export const deviceDialer: DialerService = {
+  openDialer: (phoneNumber) => Linking.openURL(`tel:${phoneNumber}`),
+};
