@@ -1,0 +1,58 @@
+/** Literal text matching, shared by the toast search and the handbook search. */
+
+/**
+ * Removes the differences that a search ignores: width, case, tone marks, invisible characters,
+ * curly against straight quotes, and hyphens against spaces.
+ */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\u200b-\u200d\u2060\ufeff]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[-\u2010-\u2015]/g, ' ');
+}
+
+/** Returns the distinct normalised terms of `query`. A blank query has none. */
+export function parseQuery(query: string): string[] {
+  return [...new Set(normalizeText(query).split(/\s+/))].filter((term) => term !== '');
+}
+
+export interface IndexedItem<Item> {
+  item: Item;
+  normalizedText: string;
+}
+
+/** Normalises the searchable texts of each item once, so that a keystroke only compares strings. */
+export function createSearchIndex<Item>(
+  items: readonly Item[],
+  getTexts: (item: Item) => string[],
+): IndexedItem<Item>[] {
+  return items.map((item) => ({ item, normalizedText: normalizeText(getTexts(item).join('\n')) }));
+}
+
+/** Returns the items that contain every term, in index order. */
+export function findItems<Item>(index: readonly IndexedItem<Item>[], terms: string[]): Item[] {
+  return index
+    .filter(({ normalizedText }) => terms.every((term) => normalizedText.includes(term)))
+    .map(({ item }) => item);
+}
+
+/** Returns the terms that `text` does not contain. */
+export function getMissingTerms(text: string, terms: string[]): string[] {
+  const normalizedText = normalizeText(text);
+  return terms.filter((term) => !normalizedText.includes(term));
+}
+
+/** Returns the `candidates` that must be shown beside `visibleText` to account for every term. */
+export function getSupportingTexts(
+  visibleText: string,
+  candidates: readonly string[],
+  terms: string[],
+): string[] {
+  const supportingTexts = getMissingTerms(visibleText, terms).map((term) =>
+    candidates.find((candidate) => normalizeText(candidate).includes(term)),
+  );
+  return [...new Set(supportingTexts)].filter((text) => text !== undefined);
+}
