@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { ToastCard } from '@/components/toasts/ToastCard';
+import { SwipeRow } from '@/components/ui/SwipeRow';
+import { useRecords } from '@/contexts/RecordsContext';
+import { useShowSnackbar } from '@/contexts/SnackbarContext';
+import { addFavorites, removeFavorite } from '@/domain/favorites';
+import { useEntry } from '@/hooks/useContent';
+import type { Favorite } from '@/types/records';
+
+export function FavoriteRow({ favorite: { toastId, savedAt } }: { favorite: Favorite }) {
+  const { t } = useTranslation();
+  const store = useRecords().favorites;
+  const showSnackbar = useShowSnackbar();
+  const toast = useEntry('toasts', toastId);
+
+  function handleRemove() {
+    store.update((favorites) => removeFavorite(favorites, toastId));
+    showSnackbar({
+      text: t('common.removed'),
+      action: {
+        label: t('common.undo'),
+        onPress: () => store.update((favorites) => addFavorites(favorites, [toastId], savedAt)),
+      },
+    });
+  }
+
+  return (
+    <SwipeRow onRemove={handleRemove}>
+      <ToastCard toast={toast} onRemove={handleRemove} />
+    </SwipeRow>
+  );
+}

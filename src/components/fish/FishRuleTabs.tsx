@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScrollTarget } from '@/components/ui/ScrollBody';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useCollection } from '@/hooks/useContent';
+
+import { FishRuleCard } from './FishRuleCard';
+
+const RULE_KINDS = ['custom', 'part'] as const;
+
+export function FishRuleTabs({ targetRuleId }: { targetRuleId?: string }) {
+  const { t } = useTranslation();
+  const rules = useCollection('fishRules');
+  const [kind, setKind] = useState(rules.find(({ id }) => id === targetRuleId)?.kind ?? 'custom');
+
+  return (
+    <>
+      <SegmentedControl
+        options={RULE_KINDS.map((value) => ({ value, label: t(`fish.tabs.${value}`) }))}
+        selectedValue={kind}
+        onSelect={setKind}
+      />
+      {rules
+        .filter((rule) => rule.kind === kind)
+        .map((rule) => (
+          <ScrollTarget key={rule.id} isActive={rule.id === targetRuleId}>
+            <FishRuleCard rule={rule} isAccent={rule.id === targetRuleId} />
+          </ScrollTarget>
+        ))}
+    </>
+  );
+}

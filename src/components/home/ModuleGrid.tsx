@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ActionRow } from '@/components/ui/ActionRow';
+import { AppText } from '@/components/ui/AppText';
+import { PressableCard } from '@/components/ui/Card';
+import { GlyphTile } from '@/components/ui/GlyphTile';
+import { Grid } from '@/components/ui/Grid';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { GLYPHS } from '@/styles/glyphs';
+import { SPACING } from '@/styles/tokens';
+
+const MODULES = [
+  { key: 'quickReference', screen: 'QuickReference' },
+  { key: 'seating', screen: 'Seating' },
+  { key: 'toastingFlow', screen: 'ToastingFlow' },
+  { key: 'fish', screen: 'Fish' },
+  { key: 'toasts', screen: 'Toasts' },
+  { key: 'scenes', screen: 'Scenes' },
+  { key: 'games', screen: 'Games' },
+  { key: 'quiz', screen: 'Quiz' },
+  { key: 'favorites', screen: 'Favorites' },
+] as const;
+
+/** The nine tiles. With large text they become rows, so that no label breaks inside a word. */
+export function ModuleGrid() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+
+  function openModule(screen: (typeof MODULES)[number]['screen']) {
+    if (screen === 'Toasts') navigation.navigate('Tabs', { screen });
+    else navigation.navigate(screen);
+  }
+
+  if (isLargeText) {
+    return MODULES.map(({ key, screen }) => (
+      <ActionRow key={key} title={t(`${key}.title`)} onPress={() => openModule(screen)} />
+    ));
+  }
+
+  return (
+    <Grid columnCount={3}>
+      {MODULES.map(({ key, screen }, index) => (
+        <PressableCard
+          key={key}
+          label={t(`${key}.title`)}
+          onPress={() => openModule(screen)}
+          style={styles.tile}
+        >
+          <GlyphTile glyph={GLYPHS[key]} size={54} tone={index === 0 ? 'solid' : 'tint'} />
+          <AppText variant="label" isCentered style={styles.label}>
+            {t(`${key}.title`)}
+          </AppText>
+        </PressableCard>
+      ))}
+    </Grid>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 2, paddingVertical: SPACING.md },
+  label: { alignSelf: 'stretch' },
+});

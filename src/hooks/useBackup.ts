@@ -1,0 +1,79 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { useRecords } from '@/contexts/RecordsContext';
+import { useServices } from '@/contexts/ServicesContext';
+import { createBackup, parseBackup, type BackupError } from '@/domain/backup';
+import { addFavorites, planImport } from '@/domain/favorites';
+
+import { useFavorites, useKnownToastIds } from './useFavorites';
+
+export interface BackupReport {
+  tone: 'success' | 'error';
+  title: string;
+  text?: string;
+}
+
+function hasSucceeded(operation: Promise<void>): Promise<boolean> {
+  return operation.then(
+    () => true,
+    () => false,
+  );
+}
+
+/** Returns the export and import actions. Each passes its outcome to `onReport`. */
+export function useBackup(onReport: (report: BackupReport) => void) {
+  const { t } = useTranslation();
+  const { clipboard, textSharing } = useServices();
+  const store = useRecords().favorites;
+  const favorites = useFavorites();
+  const knownToastIds = useKnownToastIds();
+  const isBusy = useRef(false);
+
+  async function exportBackup() {
+    const backup = createBackup(favorites.map(({ toastId }) => toastId));
+    // Copied first, because some share targets refuse plain text.
+    const isCopied = await hasSucceeded(clipboard.writeText(backup));
+    if (isCopied) {
+      onReport({ tone: 'success', title: t('backup.copied'), text: t('backup.copiedHint') });
+    }
+    if (await hasSucceeded(textSharing.shareText(backup))) return;
+    const text = t(isCopied ? 'backup.onClipboard' : 'backup.notCopied');
+    onReport({ tone: 'error', title: t('backup.shareError'), text });
+  }
+
+  function describeError(error: BackupError): BackupReport {
+    if (error !== 'empty') {
+      return { tone: 'error', title: t('backup.invalid'), text: t(`backup.causes.${error}`) };
+    }
+    // A denied paste prompt on iOS reads as an empty clipboard.
+    const text = t(Platform.OS === 'ios' ? 'backup.emptyHintIos' : 'backup.emptyHint');
+    return { tone: 'error', title: t('backup.empty'), text };
+  }
+
+  async function importBackup() {
+    const backup = parseBackup(await clipboard.readText());
+    if ('error' in backup) return onReport(describeError(backup.error));
+
+    const plan = planImport(store.getValue(), backup.toastIds, knownToastIds);
+    const savedAt = Date.now();
+    store.update((current) => addFavorites(current, plan.addedToastIds, savedAt));
+    const counts = { added: plan.addedToastIds.length, skipped: plan.skippedCount };
+    const text = plan.skippedCount > 0 ? t('backup.skippedHint') : undefined;
+    onReport({ tone: 'success', title: t('backup.imported', counts), text });
+  }
+
+  /** Ignores a tap that arrives while an earlier action is still running. */
+  async function runExclusively(action: () => Promise<void>) {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    await action();
+    isBusy.current = false;
+  }
+
+  return {
+    exportBackup: () => runExclusively(exportBackup),
+    importBackup: () => runExclusively(importBackup),
+  };
+}

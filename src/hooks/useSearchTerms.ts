@@ -1,0 +1,24 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { parseQuery } from '@/domain/search';
+
+/** Unfinished pinyin reaches the field as Latin letters, which match nothing for a moment. */
+export const NO_MATCH_DELAY_MS = 500;
+
+/** Returns the terms in force and a setter for the query. A query with no match applies late. */
+export function useSearchTerms(
+  hasMatches: (terms: string[]) => boolean,
+): [string[], (query: string) => void] {
+  const [terms, setTerms] = useState<string[]>([]);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  function setQuery(query: string) {
+    clearTimeout(timer.current);
+    const nextTerms = parseQuery(query);
+    if (hasMatches(nextTerms)) setTerms(nextTerms);
+    else timer.current = setTimeout(() => setTerms(nextTerms), NO_MATCH_DELAY_MS);
+  }
+
+  return [terms, setQuery];
+}

@@ -1,0 +1,36 @@
+import { useMemo, useState } from 'react';
+
+import { createSearchIndex } from '@/domain/search';
+import { filterToasts, pickRandomToast } from '@/domain/toasts';
+import type { CategoryId } from '@/types/content';
+
+import { useCollection } from './useContent';
+import { useSearchTerms } from './useSearchTerms';
+
+/** The state of the Toast Library: the query, the category, and the random pick that leads. */
+export function useToastFilter() {
+  const allToasts = useCollection('toasts');
+  const index = useMemo(
+    () => createSearchIndex(allToasts, ({ text, keywords }) => [text, ...keywords]),
+    [allToasts],
+  );
+  const [category, selectCategory] = useState<CategoryId>();
+  const [terms, setQuery] = useSearchTerms(
+    (nextTerms) => nextTerms.length === 0 || filterToasts(index, nextTerms, category).length > 0,
+  );
+  const [randomToastId, setRandomToastId] = useState<string>();
+
+  const matches = filterToasts(index, terms, category);
+  const randomToast = matches.find(({ id }) => id === randomToastId);
+  const otherToasts = matches.filter((toast) => toast !== randomToast);
+
+  return {
+    toasts: randomToast ? [randomToast, ...otherToasts] : otherToasts,
+    terms,
+    category,
+    randomToast,
+    setQuery,
+    selectCategory,
+    pickRandom: () => setRandomToastId(pickRandomToast(matches, randomToastId, Math.random)?.id),
+  };
+}

@@ -1,0 +1,41 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import type { StackParamList } from '@/types/navigation';
+
+import { SCREEN_LOADERS, SCREEN_OPTIONS, type PushedScreenName } from './stackScreens';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+function renderScreen<Name extends PushedScreenName>(name: Name) {
+  return (
+    <Stack.Screen
+      key={name}
+      name={name}
+      getComponent={SCREEN_LOADERS[name]}
+      options={SCREEN_OPTIONS[name]}
+    />
+  );
+}
+
+const PUSHED_SCREENS = (Object.keys(SCREEN_LOADERS) as PushedScreenName[]).map(renderScreen);
+
+export function RootNavigator() {
+  const { colors, isDark } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, isDark]);
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {PUSHED_SCREENS}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

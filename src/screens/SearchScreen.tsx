@@ -1,0 +1,60 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SearchResultCard } from '@/components/search/SearchResultCard';
+import { SearchSuggestions } from '@/components/search/SearchSuggestions';
+import { GroupedList } from '@/components/ui/GroupedList';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SearchField, type SearchFieldHandle } from '@/components/ui/SearchField';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHandbookSearch } from '@/hooks/useHandbookSearch';
+import { CONTENT_COLUMN, GUTTER, SPACING } from '@/styles/tokens';
+
+export function SearchScreen() {
+  const { t } = useTranslation();
+  const searchFieldRef = useRef<SearchFieldHandle>(null);
+  const { terms, results, setQuery } = useHandbookSearch();
+  const hasQuery = terms.length > 0;
+  useAnnouncement(hasQuery ? t('search.count', { count: results.length }) : undefined);
+
+  return (
+    <Screen title={t('search.title')}>
+      <Row style={styles.searchRow}>
+        <SearchField
+          ref={searchFieldRef}
+          autoFocus
+          label={t('search.field')}
+          onChangeText={setQuery}
+        />
+      </Row>
+      {results.length > 0 ? (
+        <GroupedList
+          scrollResetKey={terms}
+          items={results}
+          getGroupTitle={({ kind }) => t(`search.kinds.${kind}`)}
+          getKey={({ kind, id }) => `${kind}/${id}`}
+          renderItem={(document) => <SearchResultCard document={document} terms={terms} />}
+        />
+      ) : (
+        <ScrollBody keyboardDismissMode="on-drag">
+          <SearchSuggestions
+            hasQuery={hasQuery}
+            onSelect={(topic) => searchFieldRef.current?.setText(topic)}
+          />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchRow: {
+    ...CONTENT_COLUMN,
+    paddingHorizontal: GUTTER,
+    paddingTop: GUTTER,
+    paddingBottom: SPACING.xs,
+  },
+});

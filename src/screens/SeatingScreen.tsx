@@ -1,0 +1,68 @@
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RegionList } from '@/components/seating/RegionList';
+import { RoundTable } from '@/components/seating/RoundTable';
+import { SeatPanel } from '@/components/seating/SeatPanel';
+import { AppText } from '@/components/ui/AppText';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { getSeatLayout, SEAT_COUNT } from '@/domain/seating';
+import { useCollection } from '@/hooks/useContent';
+import { GUTTER, SPACING } from '@/styles/tokens';
+import type { ScreenProps } from '@/types/navigation';
+
+const SEATS = getSeatLayout(SEAT_COUNT);
+
+export function SeatingScreen({ route }: ScreenProps<'Seating'>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
+  const [tableHeight, setTableHeight] = useState(0);
+  const [selectedRoleId, setSelectedRoleId] = useState(route.params?.entryId);
+  const seatRole = useCollection('seatRoles').find(({ id }) => id === selectedRoleId);
+  const closePanel = useCallback(() => setSelectedRoleId(undefined), []);
+
+  function selectSeat(seatIndex: number) {
+    setSelectedRoleId(SEATS[seatIndex]);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  return (
+    <Screen title={t('seating.title')}>
+      <View style={styles.body}>
+        <ScrollBody ref={scrollRef}>
+          <View onLayout={({ nativeEvent }) => setTableHeight(nativeEvent.layout.height)}>
+            <RoundTable seats={SEATS} marks={seatRole ? [seatRole] : []} onSeatPress={selectSeat} />
+          </View>
+          <View aria-hidden={seatRole !== undefined} style={styles.regions}>
+            <AppText variant="caption" color="textSecondary" isCentered>
+              {t('seating.hint')}
+            </AppText>
+            <RegionList />
+          </View>
+        </ScrollBody>
+        {seatRole && (
+          <View style={[styles.panelArea, { top: GUTTER + tableHeight, bottom: -insets.bottom }]}>
+            <SeatPanel seatRole={seatRole} onClose={closePanel} />
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  regions: { gap: SPACING.md },
+  // The panel never rises above this area, so it covers no seat.
+  panelArea: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+});
