@@ -5,6 +5,7 @@ import subsetFont from 'subset-font';
 
 import { getBrushText, getSerifText } from './fontText';
 import { ICON_NAMES } from './iconNames';
+import { applyLatinPunctuation } from './latinPunctuation';
 
 const OUTPUT_DIRECTORY = 'assets/fonts';
 const SOURCE_FONTS = {
@@ -13,13 +14,18 @@ const SOURCE_FONTS = {
   RuxiIcons: '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf',
 };
 
-async function writeSubset(family: keyof typeof SOURCE_FONTS, text: string): Promise<void> {
-  const source = readFileSync(require.resolve(SOURCE_FONTS[family]));
-  const subset = await subsetFont(source, text, {
-    targetFormat: 'sfnt',
-    keepFeatures: ['kern'],
-    noHinting: true,
-  });
+type FontFamily = keyof typeof SOURCE_FONTS;
+
+function readSourceFont(family: FontFamily): Buffer {
+  return readFileSync(require.resolve(SOURCE_FONTS[family]));
+}
+
+function createSubset(font: Buffer, text: string, keepFeatures: string[]): Promise<Buffer> {
+  return subsetFont(font, text, { targetFormat: 'sfnt', keepFeatures, noHinting: true });
+}
+
+async function writeSubset(family: FontFamily, text: string, font = readSourceFont(family)) {
+  const subset = await createSubset(font, text, ['kern']);
   writeFileSync(`${OUTPUT_DIRECTORY}/${family}.ttf`, subset);
   console.log(`${family}: ${new Set(text).size} characters, ${subset.length} bytes`);
 }
@@ -28,8 +34,11 @@ async function buildFonts(): Promise<void> {
   const iconGlyphs = Object.fromEntries(ICON_NAMES.map((name) => [name, ioniconsGlyphs[name]]));
   writeFileSync(`${OUTPUT_DIRECTORY}/icon-glyphs.json`, `${JSON.stringify(iconGlyphs, null, 2)}\n`);
   await writeSubset('RuxiIcons', String.fromCodePoint(...Object.values(iconGlyphs)));
-  await writeSubset('RuxiSerif', getSerifText());
   await writeSubset('RuxiBrush', getBrushText());
+
+  const serifText = getSerifText();
+  const serifFont = await createSubset(readSourceFont('RuxiSerif'), serifText, ['kern', 'pwid']);
+  await writeSubset('RuxiSerif', serifText, applyLatinPunctuation(serifFont));
 }
 
 void buildFonts();

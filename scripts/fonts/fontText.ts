@@ -20,7 +20,7 @@ function listMessages(messages: object): string[] {
 function listSerifContent(language: Language): string[] {
   return [
     ...getCollection('maxims', language).map(({ text }) => text),
-    ...getCollection('seatRoles', language).map(({ role }) => role),
+    ...getCollection('seatRoles', language).map(({ badge, role }) => badge + role),
     ...getCollection('regions', language).map(({ city }) => city),
     ...getCollection('acts', language).map(({ title }) => title),
     ...getCollection('fishRules', language).map(({ saying }) => saying),
@@ -42,6 +42,7 @@ function listSerifContent(language: Language): string[] {
 export function getSerifText(): string {
   return [
     PRINTABLE_ASCII,
+    '‘’“”…–',
     ...listMessages([zh, en]),
     ...listSerifContent('zh'),
     ...listSerifContent('en'),

@@ -24,7 +24,7 @@ export function useSeatLabels(): (kind: SeatKind) => SeatLabels {
         isHost: kind === 'honour',
       };
     }
-    const { role, side } = getEntry('seatRoles', language, kind);
-    return { badge: getEntry('seatRoles', 'zh', kind).role, name: role, isHost: side === 'host' };
+    const { badge, role, side } = getEntry('seatRoles', language, kind);
+    return { badge, name: role, isHost: side === 'host' };
   };
 }

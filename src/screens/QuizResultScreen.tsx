@@ -58,5 +58,5 @@ export function QuizResultScreen({ navigation, route }: ScreenProps<'QuizResult'
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
   rank: { alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
-  rankTitle: { flexShrink: 1 },
+  rankTitle: { flexShrink: 1, fontSize: 26 },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { QuizOption } from '@/components/quiz/QuizOption';
 import { QuizProgress } from '@/components/quiz/QuizProgress';
@@ -55,9 +56,11 @@ export function QuizRoundScreen({ navigation, route }: ScreenProps<'QuizRound'>)
           questionCount={round.questionCount}
           outcomes={round.outcomes}
         />
-        <AppText testID="quiz-stem" role="heading" variant="title">
-          {question.stem}
-        </AppText>
+        <View testID="quiz-stem">
+          <AppText role="heading" variant="title">
+            {question.stem}
+          </AppText>
+        </View>
         {round.optionOrder.map((optionIndex, displayIndex) => (
           <QuizOption
             key={optionIndex}

@@ -2,9 +2,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SearchResultCard } from '@/components/search/SearchResultCard';
+import { SearchResultList } from '@/components/search/SearchResultList';
 import { SearchSuggestions } from '@/components/search/SearchSuggestions';
-import { GroupedList } from '@/components/ui/GroupedList';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -31,13 +30,7 @@ export function SearchScreen() {
         />
       </Row>
       {results.length > 0 ? (
-        <GroupedList
-          scrollResetKey={terms}
-          items={results}
-          getGroupTitle={({ kind }) => t(`search.kinds.${kind}`)}
-          getKey={({ kind, id }) => `${kind}/${id}`}
-          renderItem={(document) => <SearchResultCard document={document} terms={terms} />}
-        />
+        <SearchResultList results={results} terms={terms} />
       ) : (
         <ScrollBody keyboardDismissMode="on-drag">
           <SearchSuggestions

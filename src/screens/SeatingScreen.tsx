@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RegionList } from '@/components/seating/RegionList';
@@ -15,6 +15,9 @@ import { GUTTER, SPACING } from '@/styles/tokens';
 import type { ScreenProps } from '@/types/navigation';
 
 const SEATS = getSeatLayout(SEAT_COUNT);
+/** In a window shorter than this, the panel may also cover the door marker. */
+const SHORT_WINDOW_HEIGHT = 700;
+const DOOR_MARKER_HEIGHT = 28;
 
 export function SeatingScreen({ route }: ScreenProps<'Seating'>) {
   const { t } = useTranslation();
@@ -24,6 +27,8 @@ export function SeatingScreen({ route }: ScreenProps<'Seating'>) {
   const [selectedRoleId, setSelectedRoleId] = useState(route.params?.entryId);
   const seatRole = useCollection('seatRoles').find(({ id }) => id === selectedRoleId);
   const closePanel = useCallback(() => setSelectedRoleId(undefined), []);
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const panelTop = GUTTER + tableHeight - (isShortWindow ? DOOR_MARKER_HEIGHT : 0);
 
   function selectSeat(seatIndex: number) {
     setSelectedRoleId(SEATS[seatIndex]);
@@ -45,7 +50,7 @@ export function SeatingScreen({ route }: ScreenProps<'Seating'>) {
           </View>
         </ScrollBody>
         {seatRole && (
-          <View style={[styles.panelArea, { top: GUTTER + tableHeight, bottom: -insets.bottom }]}>
+          <View style={[styles.panelArea, { top: panelTop, bottom: -insets.bottom }]}>
             <SeatPanel seatRole={seatRole} onClose={closePanel} />
           </View>
         )}

@@ -37,6 +37,8 @@ export interface SeatRole extends Entry {
   /** Index at the eight-seat table. */
   seatIndex: number;
   side: 'host' | 'guest';
+  /** The Chinese name on the seat's badge, equal in both languages. */
+  badge: string;
   role: string;
   position: string;
   duties: string[];

@@ -13,7 +13,7 @@ import { LazySusan } from './LazySusan';
 import { SeatBadge } from './SeatBadge';
 import { TableTop } from './TableTop';
 
-const MIN_SIZE = 256;
+const MIN_SIZE = { pressable: 256, static: 320 };
 const MAX_SIZE = 420;
 /** Leaves room under the table for a panel or a caption. */
 const WINDOW_HEIGHT_SHARE = 0.38;
@@ -32,7 +32,8 @@ interface RoundTableProps {
 export function RoundTable({ seats, marks, onSeatPress, renderCenter }: RoundTableProps) {
   const language = useLanguage();
   const getSeatLabels = useSeatLabels();
-  const maxSize = Math.max(MIN_SIZE, useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
+  const minSize = onSeatPress ? MIN_SIZE.pressable : MIN_SIZE.static;
+  const maxSize = Math.max(minSize, useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
   const size = Math.min(useContentWidth(), maxSize, MAX_SIZE);
   const badgeSize = Math.max(MIN_TARGET_SIZE, size * (seats.length > 10 ? 0.15 : 0.165));
   const seatRadius = (size - badgeSize) / 2;
@@ -97,7 +98,7 @@ export function RoundTable({ seats, marks, onSeatPress, renderCenter }: RoundTab
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.sm },
   room: { alignItems: 'center', justifyContent: 'center' },
-  nameMargin: { marginTop: SPACING.md, marginBottom: SPACING.md },
+  nameMargin: { marginTop: SPACING.lg, marginBottom: SPACING.md },
   tableTop: {
     position: 'absolute',
     borderRadius: RADIUS.pill,

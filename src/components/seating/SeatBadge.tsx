@@ -20,7 +20,7 @@ interface SeatBadgeProps {
 export function SeatBadge(props: SeatBadgeProps) {
   const { labels, size, isEmpty, isMarked, tag, nameSide, nameWidth } = props;
   const styles = useStyles();
-  const nameOffset = size + (isMarked ? 5 : 1);
+  const nameOffset = size + (isMarked ? 8 : 1);
 
   return (
     <View style={[styles.circle, labels.isHost && styles.host, isEmpty && styles.empty]}>

@@ -14,6 +14,7 @@ import { SheetSurface } from '@/components/ui/Sheet';
 import { useServices } from '@/contexts/ServicesContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { GUTTER, SPACING } from '@/styles/tokens';
 import type { SeatRole } from '@/types/content';
 
@@ -31,6 +32,7 @@ export function SeatPanel({ seatRole, onClose }: SeatPanelProps) {
   const { t } = useTranslation();
   const { backButton } = useServices();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const offset = useSharedValue(ENTRY_DISTANCE);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -64,17 +66,25 @@ export function SeatPanel({ seatRole, onClose }: SeatPanelProps) {
               <AppText role="heading" variant="heading" scaling="limited" style={styles.title}>
                 {seatRole.role}
               </AppText>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              {!isLargeText && <Badge>{t(`seating.side.${seatRole.side}`)}</Badge>}
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+                style={styles.close}
+              />
             </View>
           </View>
         </GestureDetector>
-        <ScrollView key={seatRole.id} style={styles.scroll} contentContainerStyle={styles.content}>
-          <View style={styles.positionRow}>
-            <Badge>{t(`seating.side.${seatRole.side}`)}</Badge>
-            <AppText variant="caption" color="textSecondary" style={styles.position}>
-              {seatRole.position}
-            </AppText>
-          </View>
+        <ScrollView
+          key={seatRole.id}
+          persistentScrollbar
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+        >
+          <AppText variant="caption" color="textSecondary">
+            {seatRole.position}
+          </AppText>
           {seatRole.duties.map((text) => (
             <AdviceRow key={text} kind="do" text={text} />
           ))}
@@ -97,10 +107,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 2,
     backgroundColor: colors.accentBorder,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flexShrink: 1 },
+  close: { marginLeft: 'auto' },
   scroll: { flexGrow: 0 },
   content: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
-  positionRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  position: { flexGrow: 1, flexBasis: 160 },
 }));

@@ -4,9 +4,11 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { TEXT_VARIANTS, type ColorName, type TextVariant } from '@/styles/tokens';
 
-/** How far text follows the system's text size. */
-const SCALING_PROPS = {
+/** How far text follows the system's text size. The large-text browser test reads `testID`. */
+export const SCALING_PROPS = {
   full: {},
+  /** For titles and buttons, whose long words would otherwise break on a small phone. */
+  moderate: { maxFontSizeMultiplier: 1.7, testID: 'text-scaling-moderate' },
   /** For bars and labels whose space is fixed. */
   limited: { maxFontSizeMultiplier: 1.3, testID: 'text-scaling-limited' },
   /** For text that is part of a picture, or already very large. */
@@ -24,7 +26,7 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isCentered = false,
-  scaling = 'full',
+  scaling = 'fontFamily' in TEXT_VARIANTS[variant] ? 'moderate' : 'full',
   style,
   ...textProps
 }: AppTextProps) {

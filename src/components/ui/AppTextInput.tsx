@@ -3,6 +3,8 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 
+import { SCALING_PROPS } from './AppText';
+
 /** A themed input in the system font: the bundled subsets cannot cover what a user types. */
 export function AppTextInput({ style, ...inputProps }: TextInputProps & { ref?: Ref<TextInput> }) {
   const { colors, isDark } = useTheme();
@@ -11,7 +13,7 @@ export function AppTextInput({ style, ...inputProps }: TextInputProps & { ref?: 
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={1.3}
+      {...SCALING_PROPS.limited}
       {...inputProps}
       style={[styles.input, { color: colors.text }, style]}
     />

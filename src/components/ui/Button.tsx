@@ -42,7 +42,7 @@ export function Button(props: ButtonProps) {
       {!isIconOnly && (
         <AppText
           variant={isLarge ? 'display' : 'bodyStrong'}
-          scaling={isLarge ? 'limited' : 'full'}
+          scaling={isLarge ? 'limited' : 'moderate'}
           color={labelColor}
           isCentered
           style={styles.label}

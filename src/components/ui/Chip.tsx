@@ -16,7 +16,12 @@ export function Chip({ isSelected, ...touchableProps }: ChipProps) {
   return (
     <Touchable {...touchableProps} aria-selected={isSelected} style={styles.target}>
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
-        <AppText variant="label" color={isSelected ? 'onPrimary' : 'primary'} isCentered>
+        <AppText
+          variant="label"
+          color={isSelected ? 'onPrimary' : 'primary'}
+          scaling="limited"
+          isCentered
+        >
           {touchableProps.label}
         </AppText>
       </View>

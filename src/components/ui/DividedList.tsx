@@ -18,7 +18,7 @@ export function DividedList({ isPaper, children }: DividedListProps) {
   const styles = useStyles();
   return (
     <Card isAccent={isPaper} style={styles.card}>
-      {isPaper && <GoldFlecks fleckCount={90} opacity={0.35} />}
+      {isPaper && <GoldFlecks fleckCount={150} maxRadius={1} opacity={0.35} />}
       {Children.map(children, (child, index) => (
         <View style={[styles.row, index > 0 && styles.dividedRow]}>{child}</View>
       ))}

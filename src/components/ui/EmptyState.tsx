@@ -47,7 +47,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.xxxl,
   },
-  compactContainer: { justifyContent: 'flex-start', gap: SPACING.sm },
+  compactContainer: { justifyContent: 'flex-start', paddingTop: SPACING.md },
   compactSquare: { width: 80, height: 80, marginVertical: 0 },
   square: {
     width: 120,

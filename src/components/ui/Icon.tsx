@@ -3,6 +3,7 @@ import createIconSet from '@expo/vector-icons/createIconSet';
 import { FONT_ASSETS, ICON_FONT_FAMILY } from '@/styles/fonts';
 
 import iconGlyphs from '../../../assets/fonts/icon-glyphs.json';
+import { SCALING_PROPS } from './AppText';
 
 /** To add an Ionicon, list it in `scripts/fonts/iconNames.ts` and run `npm run fonts`. */
 export type IconName = keyof typeof iconGlyphs;
@@ -16,5 +17,5 @@ interface IconProps {
 }
 
 export function Icon({ name, color, size = 22 }: IconProps) {
-  return <IconSet aria-hidden name={name} color={color} size={size} testID="text-scaling-none" />;
+  return <IconSet aria-hidden name={name} color={color} size={size} {...SCALING_PROPS.none} />;
 }

@@ -47,7 +47,6 @@ const useStyles = createThemedStyles((colors) => ({
     ...CONTENT_COLUMN,
     gap: SPACING.sm,
     paddingHorizontal: GUTTER,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
+    paddingVertical: SPACING.md,
   },
 }));

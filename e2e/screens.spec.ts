@@ -1,0 +1,52 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+
+import { SCENARIOS } from './scenarios';
+import { AppDriver, getConfigurationName, type Configuration } from './support/AppDriver';
+import { findLayoutProblems } from './support/findLayoutProblems';
+import { findMissingGlyphs } from './support/findMissingGlyphs';
+
+/** Between them: both languages, both themes, the narrowest phone and the largest text. */
+const CONFIGURATIONS: Configuration[] = [
+  { device: 'small', language: 'en', theme: 'light' },
+  { device: 'phone', language: 'zh', theme: 'dark' },
+  { device: 'small', language: 'en', theme: 'dark', hasLargeText: true },
+];
+
+/** Longer than a sheet's fade, during which colours are blended. */
+const SETTLE_DELAY_MS = 400;
+
+async function findContrastProblems(page: Page): Promise<string[]> {
+  const axe = new AxeBuilder({ page }).setLegacyMode().withRules('color-contrast');
+  const { violations } = await axe.analyze();
+  return violations.flatMap(({ nodes }) =>
+    nodes.map((node) => `${node.html} ${node.any[0]?.message}`),
+  );
+}
+
+for (const configuration of CONFIGURATIONS) {
+  test.describe(getConfigurationName(configuration), () => {
+    for (const { name, records, open } of SCENARIOS) {
+      test(`${name} has no defect`, async ({ page, baseURL }) => {
+        const problems: string[] = [];
+        page.on('pageerror', (error) => problems.push(`Uncaught error: ${error.message}`));
+        page.on('request', (request) => {
+          const url = request.url();
+          if (!url.startsWith(`${baseURL}/`) && !url.startsWith('data:')) {
+            problems.push(`Request beyond the preview's files: ${url}`);
+          }
+        });
+
+        const app = new AppDriver(page, configuration);
+        await app.launch(records);
+        await open(app);
+        await page.waitForTimeout(SETTLE_DELAY_MS);
+        if (!configuration.hasLargeText) problems.push(...(await findContrastProblems(page)));
+        problems.push(...(await findMissingGlyphs(page)));
+        problems.push(...(await page.evaluate(findLayoutProblems)));
+
+        expect(problems).toEqual([]);
+      });
+    }
+  });
+}
