@@ -7,10 +7,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { FirstLaunchSheet } from '@/components/legal/FirstLaunchSheet';
-import { SnackbarProvider } from '@/components/ui/Snackbar';
 import { LanguageProvider } from '@/contexts/LanguageContext';
 import { RecordsContext } from '@/contexts/RecordsContext';
 import { ServicesContext, type Services } from '@/contexts/ServicesContext';
+import { SnackbarProvider } from '@/contexts/SnackbarContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { useLoadedRecords } from '@/hooks/useLoadedRecords';
 import { RootNavigator } from '@/navigation/RootNavigator';

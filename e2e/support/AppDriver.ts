@@ -112,9 +112,9 @@ export class AppDriver {
     return this.page.getByRole('button', { name, exact: true });
   }
 
-  /** Answers all ten questions, the first `score` of them correctly. */
-  async answerQuiz(score: number): Promise<void> {
-    for (let index = 0; index < 10; index += 1) {
+  /** Answers `questionCount` questions, the first `score` of them correctly. */
+  async answerQuiz(score: number, questionCount = 10): Promise<void> {
+    for (let index = 0; index < questionCount; index += 1) {
       if (index > 0) await this.tap(this.t('quiz.next'));
       await (await this.getQuizOption(index < score)).click();
     }

@@ -42,7 +42,6 @@ export function FavoritesScreen({ navigation }: ScreenProps<'Favorites'>) {
         <ButtonRow>
           <Button
             label={t('backup.export')}
-            icon="share-outline"
             disabled={favorites.length === 0}
             onPress={exportBackup}
           />

@@ -37,30 +37,27 @@ export function SeatingScreen({ route }: ScreenProps<'Seating'>) {
 
   return (
     <Screen title={t('seating.title')}>
-      <View style={styles.body}>
-        <ScrollBody ref={scrollRef}>
-          <View onLayout={({ nativeEvent }) => setTableHeight(nativeEvent.layout.height)}>
-            <RoundTable seats={SEATS} marks={seatRole ? [seatRole] : []} onSeatPress={selectSeat} />
-          </View>
-          <View aria-hidden={seatRole !== undefined} style={styles.regions}>
-            <AppText variant="caption" color="textSecondary" isCentered>
-              {t('seating.hint')}
-            </AppText>
-            <RegionList />
-          </View>
-        </ScrollBody>
-        {seatRole && (
-          <View style={[styles.panelArea, { top: panelTop, bottom: -insets.bottom }]}>
-            <SeatPanel seatRole={seatRole} onClose={closePanel} />
-          </View>
-        )}
-      </View>
+      <ScrollBody ref={scrollRef}>
+        <View onLayout={({ nativeEvent }) => setTableHeight(nativeEvent.layout.height)}>
+          <RoundTable seats={SEATS} marks={seatRole ? [seatRole] : []} onSeatPress={selectSeat} />
+        </View>
+        <View aria-hidden={seatRole !== undefined} style={styles.regions}>
+          <AppText variant="caption" color="textSecondary" isCentered>
+            {t('seating.hint')}
+          </AppText>
+          <RegionList />
+        </View>
+      </ScrollBody>
+      {seatRole && (
+        <View style={[styles.panelArea, { top: panelTop, bottom: -insets.bottom }]}>
+          <SeatPanel seatRole={seatRole} onClose={closePanel} />
+        </View>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
   regions: { gap: SPACING.md },
   // The panel never rises above this area, so it covers no seat.
   panelArea: {

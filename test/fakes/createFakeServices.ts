@@ -1,6 +1,7 @@
 import type { BackButtonService } from '@/services/backButton';
 import type { CaptureService, ImageSize } from '@/services/capture';
 import type { ClipboardService } from '@/services/clipboard';
+import type { DialerService } from '@/services/dialer';
 import type { HapticsService } from '@/services/haptics';
 import type { ImageSharingService } from '@/services/imageSharing';
 import type { KeepAwakeService } from '@/services/keepAwake';
@@ -60,6 +61,16 @@ function createFakeTextSharing(): TextSharingService & { sharedTexts: string[] }
     sharedTexts,
     async shareText(text) {
       sharedTexts.push(text);
+    },
+  };
+}
+
+function createFakeDialer(): DialerService & { phoneNumbers: string[] } {
+  const phoneNumbers: string[] = [];
+  return {
+    phoneNumbers,
+    async openDialer(phoneNumber) {
+      phoneNumbers.push(phoneNumber);
     },
   };
 }
@@ -149,9 +160,11 @@ export function createFakeServices() {
     capture: createFakeCapture(),
     imageSharing: createFakeImageSharing(),
     textSharing: createFakeTextSharing(),
+    dialer: createFakeDialer(),
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     screenReader: createFakeScreenReader(),
     backButton: createFakeBackButton(),
+    textSize: { getScale: () => 1, subscribe: () => () => {} },
   };
 }

@@ -26,7 +26,7 @@ export function FavoriteRow({ favorite: { toastId, savedAt } }: { favorite: Favo
   }
 
   return (
-    <SwipeRow onRemove={handleRemove}>
+    <SwipeRow id={toastId} onRemove={handleRemove}>
       <ToastCard toast={toast} onRemove={handleRemove} />
     </SwipeRow>
   );

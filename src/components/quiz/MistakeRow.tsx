@@ -32,7 +32,7 @@ export function MistakeRow({ mistake, question }: MistakeEntry) {
   }
 
   return (
-    <SwipeRow onRemove={handleRemove}>
+    <SwipeRow id={question.id} onRemove={handleRemove}>
       <Card testID={`mistake-${question.id}`} style={styles.card}>
         <View style={styles.header}>
           <Badge>{t('mistakes.missCount', { count: mistake.wrongCount })}</Badge>

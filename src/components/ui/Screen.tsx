@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { CONTENT_COLUMN, GUTTER, SPACING } from '@/styles/tokens';
 
 import { Header, type HeaderAction } from './Header';
+import { Snackbar } from './Snackbar';
 
 interface ScreenProps {
   title: string;
@@ -35,7 +36,10 @@ export function Screen({ title, kind = 'page', action, footer, children }: Scree
   return (
     <View style={[styles.screen, kind !== 'tab' && { paddingBottom: insets.bottom }]}>
       <Header title={title} leftAction={leftActions[kind]} rightAction={action} />
-      {children}
+      <View style={styles.body}>
+        {children}
+        <Snackbar />
+      </View>
       {footer && <View style={styles.footer}>{footer}</View>}
     </View>
   );
@@ -43,6 +47,7 @@ export function Screen({ title, kind = 'page', action, footer, children }: Scree
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
   footer: {
     ...CONTENT_COLUMN,
     gap: SPACING.sm,

@@ -1,32 +1,25 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
 
-import { useServices } from '@/contexts/ServicesContext';
-import { SnackbarContext, type SnackbarMessage } from '@/contexts/SnackbarContext';
+import { useShowSnackbar, useSnackbarMessage } from '@/contexts/SnackbarContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
-import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 import { BRAND_COLORS, GUTTER, RADIUS, SHADOWS, SPACING } from '@/styles/tokens';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** Clears the tab bar, or a screen's pinned button. */
-const BOTTOM_OFFSET = 76;
-
-function getTimeoutMs(message: SnackbarMessage, isScreenReaderEnabled: boolean): number {
-  if (message.action && isScreenReaderEnabled) return 30_000;
-  return message.action || message.isError ? 6000 : 2500;
-}
-
-function Snackbar({ message, onDismiss }: { message: SnackbarMessage; onDismiss: () => void }) {
+/** The current message, at the bottom of the parent view, while the screen is focused. */
+export function Snackbar() {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const message = useSnackbarMessage();
+  const showSnackbar = useShowSnackbar();
+  const isFocused = useIsFocused();
+  if (!message || !isFocused) return null;
   const { action } = message;
 
   return (
-    <View style={[styles.layer, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={styles.layer}>
       <View style={[styles.bar, !action && styles.passive]}>
         <Icon
           name={message.isError ? 'alert-circle' : 'checkmark-circle'}
@@ -40,7 +33,7 @@ function Snackbar({ message, onDismiss }: { message: SnackbarMessage; onDismiss:
           <Touchable
             label={action.label}
             onPress={() => {
-              onDismiss();
+              showSnackbar(null);
               action.onPress();
             }}
             style={styles.action}
@@ -55,41 +48,12 @@ function Snackbar({ message, onDismiss }: { message: SnackbarMessage; onDismiss:
   );
 }
 
-/** Shows one brief message at a time over `children`, and announces it. */
-export function SnackbarProvider({ children }: { children: ReactNode }) {
-  const { screenReader } = useServices();
-  const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const [message, setMessage] = useState<SnackbarMessage | null>(null);
-
-  const showSnackbar = useCallback(
-    (nextMessage: SnackbarMessage) => {
-      // The keyboard would cover the message.
-      Keyboard.dismiss();
-      setMessage(nextMessage);
-      screenReader.announce(nextMessage.text);
-    },
-    [screenReader],
-  );
-
-  useEffect(() => {
-    if (!message) return;
-    const timer = setTimeout(() => setMessage(null), getTimeoutMs(message, isScreenReaderEnabled));
-    return () => clearTimeout(timer);
-  }, [message, isScreenReaderEnabled]);
-
-  return (
-    <SnackbarContext value={showSnackbar}>
-      {children}
-      {message && <Snackbar message={message} onDismiss={() => setMessage(null)} />}
-    </SnackbarContext>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
   layer: {
     position: 'absolute',
     left: GUTTER,
     right: GUTTER,
+    bottom: SPACING.md,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
