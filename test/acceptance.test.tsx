@@ -130,7 +130,6 @@ it('9. ranks seven right answers as seasoned and keeps three mistakes', async ()
   expect(screen.getByRole('heading', { name: 'Seasoned drinker' })).toBeOnTheScreen();
 
   await tap('Review mistakes');
-  await advanceTime(500);
   expect(screen.getAllByTestId(/^mistake-/)).toHaveLength(3);
 });
 

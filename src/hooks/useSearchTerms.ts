@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 
 import { parseQuery } from '@/domain/search';
 
@@ -16,7 +16,8 @@ export function useSearchTerms(
   function setQuery(query: string) {
     clearTimeout(timer.current);
     const nextTerms = parseQuery(query);
-    if (hasMatches(nextTerms)) setTerms(nextTerms);
+    // A transition lets the typed character paint before the results do.
+    if (hasMatches(nextTerms)) startTransition(() => setTerms(nextTerms));
     else timer.current = setTimeout(() => setTerms(nextTerms), NO_MATCH_DELAY_MS);
   }
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useDeferredValue, useMemo, useState } from 'react';
 
 import { createSearchIndex } from '@/domain/search';
 import { filterToasts, pickRandomToast } from '@/domain/toasts';
@@ -20,7 +20,8 @@ export function useToastFilter() {
   );
   const [randomToastId, setRandomToastId] = useState<string>();
 
-  const matches = filterToasts(index, terms, category);
+  // The chip changes at once, and the list follows in an interruptible render.
+  const matches = filterToasts(index, terms, useDeferredValue(category));
   const randomToast = matches.find(({ id }) => id === randomToastId);
   const otherToasts = matches.filter((toast) => toast !== randomToast);
 
@@ -31,6 +32,9 @@ export function useToastFilter() {
     randomToast,
     setQuery,
     selectCategory,
-    pickRandom: () => setRandomToastId(pickRandomToast(matches, randomToastId, Math.random)?.id),
+    pickRandom() {
+      const toast = pickRandomToast(matches, randomToastId, Math.random);
+      startTransition(() => setRandomToastId(toast?.id));
+    },
   };
 }

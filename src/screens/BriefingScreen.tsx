@@ -7,6 +7,7 @@ import { BriefingTeaLine } from '@/components/briefing/BriefingTeaLine';
 import { SpokenLineCard } from '@/components/phrase/SpokenLineCard';
 import { AdviceRow } from '@/components/ui/AdviceRow';
 import { Badge } from '@/components/ui/Badge';
+import { Deferred } from '@/components/ui/Deferred';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -34,19 +35,21 @@ export function BriefingScreen() {
         <BriefingSeat briefing={briefing} seatingNote={occasion.seatingNote} />
         <SectionTitle>{t('briefing.moments')}</SectionTitle>
         <BriefingMoments moments={briefing.moments} />
-        {isDrinking ? (
-          <Notice tone="health" text={t('briefing.drinkingNote')} />
-        ) : (
-          <BriefingTeaLine occasion={occasion} roleId={role.id} />
-        )}
-        <SectionTitle>{t('briefing.toasts')}</SectionTitle>
-        {role.toastIds.map((id) => (
-          <SpokenLineCard key={id} reference={{ kind: 'toast', id }} />
-        ))}
-        <SectionTitle>{t('briefing.avoid')}</SectionTitle>
-        {role.avoid.map((text) => (
-          <AdviceRow key={text} kind="avoid" text={text} />
-        ))}
+        <Deferred>
+          {isDrinking ? (
+            <Notice tone="health" text={t('briefing.drinkingNote')} />
+          ) : (
+            <BriefingTeaLine occasion={occasion} roleId={role.id} />
+          )}
+          <SectionTitle>{t('briefing.toasts')}</SectionTitle>
+          {role.toastIds.map((id) => (
+            <SpokenLineCard key={id} reference={{ kind: 'toast', id }} />
+          ))}
+          <SectionTitle>{t('briefing.avoid')}</SectionTitle>
+          {role.avoid.map((text) => (
+            <AdviceRow key={text} kind="avoid" text={text} />
+          ))}
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

@@ -53,7 +53,7 @@ export function FavoritesScreen({ navigation }: ScreenProps<'Favorites'>) {
         scrollResetKey={report}
         data={favorites}
         keyExtractor={({ toastId }) => toastId}
-        renderItem={({ item }) => <FavoriteRow favorite={item} />}
+        renderItem={({ item }) => <FavoriteRow {...item} />}
         ListHeaderComponent={renderHeader()}
         ListEmptyComponent={
           <EmptyState

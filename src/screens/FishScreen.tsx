@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FishRuleTabs } from '@/components/fish/FishRuleTabs';
 import { FishTable } from '@/components/fish/FishTable';
 import { AppText } from '@/components/ui/AppText';
+import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import type { ScreenProps } from '@/types/navigation';
@@ -16,7 +17,9 @@ export function FishScreen({ route }: ScreenProps<'Fish'>) {
         <AppText variant="footnote" color="textSecondary" isCentered>
           {t('fish.variationNote')}
         </AppText>
-        <FishRuleTabs targetRuleId={route.params?.entryId} />
+        <Deferred>
+          <FishRuleTabs targetRuleId={route.params?.entryId} />
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PhraseCardGrid } from '@/components/help/PhraseCardGrid';
 import { ActionRow } from '@/components/ui/ActionRow';
+import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -48,8 +49,10 @@ export function HelpScreen() {
             onPress={() => navigation.navigate(screen)}
           />
         ))}
-        <SectionTitle>{t('help.waiterCards')}</SectionTitle>
-        <PhraseCardGrid kind="waiter" entries={waiterCards} />
+        <Deferred>
+          <SectionTitle>{t('help.waiterCards')}</SectionTitle>
+          <PhraseCardGrid kind="waiter" entries={waiterCards} />
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

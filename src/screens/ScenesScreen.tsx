@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 
@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { BulletList } from '@/components/ui/BulletList';
 import { Card } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -20,7 +21,7 @@ export function ScenesScreen({ route }: ScreenProps<'Scenes'>) {
   const scrollRef = useRef<ScrollView>(null);
   const [sceneId, setSceneId] = useState(route.params?.entryId ?? 'business');
   const scenes = useCollection('sceneGuides');
-  const scene = useEntry('sceneGuides', sceneId);
+  const scene = useEntry('sceneGuides', useDeferredValue(sceneId));
 
   function selectScene(nextSceneId: string) {
     setSceneId(nextSceneId);
@@ -45,7 +46,9 @@ export function ScenesScreen({ route }: ScreenProps<'Scenes'>) {
           <BulletList items={scene.drinking} />
         </Card>
         <SectionTitle>{t('scenes.comparison')}</SectionTitle>
-        <SceneComparison selectedSceneId={scene.id} />
+        <Deferred>
+          <SceneComparison selectedSceneId={scene.id} />
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

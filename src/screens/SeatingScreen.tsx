@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { RegionList } from '@/components/seating/RegionList';
 import { RoundTable } from '@/components/seating/RoundTable';
 import { SeatPanel } from '@/components/seating/SeatPanel';
 import { AppText } from '@/components/ui/AppText';
+import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { getSeatLayout, SEAT_COUNT } from '@/domain/seating';
@@ -26,6 +27,8 @@ export function SeatingScreen({ route }: ScreenProps<'Seating'>) {
   const [tableHeight, setTableHeight] = useState(0);
   const [selectedRoleId, setSelectedRoleId] = useState(route.params?.entryId);
   const seatRole = useCollection('seatRoles').find(({ id }) => id === selectedRoleId);
+  // The seat's ring appears at once, and the panel follows in an interruptible render.
+  const panelRole = useDeferredValue(seatRole);
   const closePanel = useCallback(() => setSelectedRoleId(undefined), []);
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const panelTop = GUTTER + tableHeight - (isShortWindow ? DOOR_MARKER_HEIGHT : 0);
@@ -45,12 +48,14 @@ export function SeatingScreen({ route }: ScreenProps<'Seating'>) {
           <AppText variant="caption" color="textSecondary" isCentered>
             {t('seating.hint')}
           </AppText>
-          <RegionList />
+          <Deferred>
+            <RegionList />
+          </Deferred>
         </View>
       </ScrollBody>
-      {seatRole && (
+      {seatRole && panelRole && (
         <View style={[styles.panelArea, { top: panelTop, bottom: -insets.bottom }]}>
-          <SeatPanel seatRole={seatRole} onClose={closePanel} />
+          <SeatPanel seatRole={panelRole} onClose={closePanel} />
         </View>
       )}
     </Screen>

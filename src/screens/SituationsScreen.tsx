@@ -1,22 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
 import { SituationGroupCard } from '@/components/help/SituationGroupCard';
-import { ListBody } from '@/components/ui/ListBody';
+import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
-import type { SituationGroup } from '@/types/content';
-
-const GROUPS: SituationGroup[] = ['arriving', 'toasting', 'pressure', 'table', 'leaving'];
+import { ScrollBody } from '@/components/ui/ScrollBody';
 
 export function SituationsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('situations.title')}>
-      <ListBody
-        data={GROUPS}
-        initialNumToRender={2}
-        keyExtractor={(group) => group}
-        renderItem={({ item }) => <SituationGroupCard group={item} />}
-      />
+      <ScrollBody>
+        <SituationGroupCard group="arriving" />
+        <SituationGroupCard group="toasting" />
+        <Deferred>
+          <SituationGroupCard group="pressure" />
+          <SituationGroupCard group="table" />
+          <SituationGroupCard group="leaving" />
+        </Deferred>
+      </ScrollBody>
     </Screen>
   );
 }

@@ -5,17 +5,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActCard } from '@/components/flow/ActCard';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { Deferred } from '@/components/ui/Deferred';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody, ScrollTarget } from '@/components/ui/ScrollBody';
 import { useCollection } from '@/hooks/useContent';
 import { SPACING } from '@/styles/tokens';
+import type { Act } from '@/types/content';
 import type { ScreenProps } from '@/types/navigation';
 
 /** An act becomes the active one when its top is this close to the top of the list. */
 const ACTIVATION_DISTANCE = 80;
 /** The least height of the header, the chip row and the list's bottom padding. */
 const CHROME_HEIGHT = 136;
+/** Enough acts to fill a phone's screen. */
+const FIRST_ACT_COUNT = 2;
 
 export function ToastingFlowScreen({ route }: ScreenProps<'ToastingFlow'>) {
   const { t } = useTranslation();
@@ -39,6 +43,23 @@ export function ToastingFlowScreen({ route }: ScreenProps<'ToastingFlow'>) {
     setActiveActId((acts.findLast(({ id }) => isReached(id)) ?? acts[0])?.id);
   }
 
+  function renderAct(act: Act) {
+    const isLast = act.order === acts.length;
+    return (
+      <View
+        key={act.id}
+        testID={`act-${act.id}`}
+        onLayout={({ nativeEvent }) => actOffsets.current.set(act.id, nativeEvent.layout.y)}
+        style={isLast && [styles.lastAct, { minHeight: lastActHeight }]}
+      >
+        <ScrollTarget isActive={act.id === route.params?.entryId}>
+          <ActCard act={act} />
+        </ScrollTarget>
+        {isLast && <Notice tone="health" text={t('toastingFlow.closingNote')} />}
+      </View>
+    );
+  }
+
   return (
     <Screen title={t('toastingFlow.title')}>
       <ChipRow
@@ -53,22 +74,8 @@ export function ToastingFlowScreen({ route }: ScreenProps<'ToastingFlow'>) {
         onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.y)}
         contentStyle={styles.timeline}
       >
-        {acts.map((act) => {
-          const isLast = act.order === acts.length;
-          return (
-            <View
-              key={act.id}
-              testID={`act-${act.id}`}
-              onLayout={({ nativeEvent }) => actOffsets.current.set(act.id, nativeEvent.layout.y)}
-              style={isLast && [styles.lastAct, { minHeight: lastActHeight }]}
-            >
-              <ScrollTarget isActive={act.id === route.params?.entryId}>
-                <ActCard act={act} />
-              </ScrollTarget>
-              {isLast && <Notice tone="health" text={t('toastingFlow.closingNote')} />}
-            </View>
-          );
-        })}
+        {acts.slice(0, FIRST_ACT_COUNT).map(renderAct)}
+        <Deferred>{acts.slice(FIRST_ACT_COUNT).map(renderAct)}</Deferred>
       </ScrollBody>
     </Screen>
   );

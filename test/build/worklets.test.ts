@@ -28,7 +28,9 @@ it('finds the worklets', () => {
 });
 
 it('calls only worklets from a worklet', () => {
-  const ownWorklets = Object.keys(fish).filter((name) => fish[name].__workletHash);
+  const ownWorklets = Object.entries(fish)
+    .filter(([, value]) => value.__workletHash)
+    .map(([name]) => name);
   const calledNames = workletSources.flatMap(
     (source) => source.match(/(?<![.\w]|function )(?!if|function|return)[a-z]\w*(?=\()/gi) ?? [],
   );

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getDiceStatus, rollDice } from '@/domain/diceGame';
 import { applyGuess, createBombGame, parseGuess } from '@/domain/numberBomb';

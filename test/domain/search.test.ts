@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { splitHighlights } from '@/domain/highlight';
 import { createSearchIndex, findItems, getSupportingTexts, parseQuery } from '@/domain/search';

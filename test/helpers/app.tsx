@@ -23,13 +23,18 @@ export async function renderApp(services: FakeServices) {
   return services;
 }
 
-/** Starts the app in English, past the disclaimer. `records` maps storage keys to values. */
-export function launchApp(records: Record<string, unknown> = {}, services = createFakeServices()) {
-  const settings = { theme: 'light', language: 'en', disclaimerAck: true, ...records.settings! };
+/** Returns services set to English, past the disclaimer. `records` maps storage keys to values. */
+export function createServicesWithRecords(records: Record<string, object> = {}) {
+  const services = createFakeServices();
+  const settings = { theme: 'light', language: 'en', disclaimerAck: true, ...records.settings };
   for (const [key, value] of Object.entries({ ...records, settings })) {
     services.storage.files.set(key, JSON.stringify(value));
   }
-  return renderApp(services);
+  return services;
+}
+
+export function launchApp(records?: Record<string, object>) {
+  return renderApp(createServicesWithRecords(records));
 }
 
 export async function relaunchApp(services: FakeServices) {

@@ -2,14 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { getEntry } from '@/content/collections';
 
-import { advanceTime, getControl, launchApp, relaunchApp, tap } from '../helpers/app';
+import { getControl, launchApp, relaunchApp, tap } from '../helpers/app';
 
 const [junior] = getEntry('briefings', 'en', 'business').roles;
 
 async function showBriefing(...choices: string[]) {
   await launchApp();
   await tap('A banquet tonight?', ...choices, 'Show my briefing');
-  await advanceTime(100);
 }
 
 it('defaults to not drinking', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getEntry } from '@/content/collections';
 
-import { advanceTime, launchApp, tap, typeSearch } from '../helpers/app';
+import { launchApp, tap, typeSearch } from '../helpers/app';
 
 describe('within three taps of Home', () => {
   it('a junior who is driving finds their seat among ten, and what to say', async () => {
@@ -10,7 +10,6 @@ describe('within three taps of Home', () => {
     await tap('A banquet tonight?');
     await tap('One more', 'One more');
     await tap('Show my briefing');
-    await advanceTime(100);
     expect(screen.getByLabelText('Open seat, You')).toBeOnTheScreen();
 
     await tap('Driving');
@@ -28,7 +27,6 @@ describe('within three taps of Home', () => {
     const { title, line } = getEntry('situations', 'zh', 'father-in-law-toasts');
     await launchApp({ settings: { language: 'zh' } });
     await tap('救场', '遇事怎么办');
-    await advanceTime(500);
     await tap(title);
     expect(screen.getByLabelText(line)).toBeOnTheScreen();
   });

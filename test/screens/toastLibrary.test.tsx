@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import * as iconButton from '@/components/ui/IconButton';
 import { getEntry } from '@/content/collections';
+import * as toasts from '@/domain/toasts';
 import { NO_MATCH_DELAY_MS } from '@/hooks/useSearchTerms';
 
 import { getHighlights, getListedToastIds, tapOnToast } from '../helpers/actions';
@@ -109,6 +111,16 @@ describe('a card', () => {
     clipboard.writeText = () => Promise.reject(new Error('Unavailable'));
     await tapOnToast('t001', 'Copy');
     expect(screen.getByText(/^Could not copy/)).toBeOnTheScreen();
+  });
+
+  it('re-renders one heart, and neither the list nor another card, when favourited', async () => {
+    await openLibrary();
+    const renderList = jest.spyOn(toasts, 'filterToasts');
+    const renderIconButton = jest.spyOn(iconButton, 'IconButton');
+    await tapOnToast('t002', 'Add to favourites');
+
+    expect(renderList).not.toHaveBeenCalled();
+    expect(renderIconButton).toHaveBeenCalledTimes(1);
   });
 
   it('removes the favourite on a second tap of the heart', async () => {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ToastCard } from '@/components/toasts/ToastCard';
@@ -8,7 +9,7 @@ import { addFavorites, removeFavorite } from '@/domain/favorites';
 import { useEntry } from '@/hooks/useContent';
 import type { Favorite } from '@/types/records';
 
-export function FavoriteRow({ favorite: { toastId, savedAt } }: { favorite: Favorite }) {
+export const FavoriteRow = memo(function FavoriteRow({ toastId, savedAt }: Favorite) {
   const { t } = useTranslation();
   const store = useRecords().favorites;
   const showSnackbar = useShowSnackbar();
@@ -30,4 +31,4 @@ export function FavoriteRow({ favorite: { toastId, savedAt } }: { favorite: Favo
       <ToastCard toast={toast} onRemove={handleRemove} />
     </SwipeRow>
   );
-}
+});

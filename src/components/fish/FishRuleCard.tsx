@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +11,12 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { SPACING } from '@/styles/tokens';
 import type { FishRule } from '@/types/content';
 
-export function FishRuleCard({ rule, isAccent }: { rule: FishRule; isAccent: boolean }) {
+interface FishRuleCardProps {
+  rule: FishRule;
+  isAccent: boolean;
+}
+
+export const FishRuleCard = memo(function FishRuleCard({ rule, isAccent }: FishRuleCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
@@ -38,7 +44,7 @@ export function FishRuleCard({ rule, isAccent }: { rule: FishRule; isAccent: boo
       </AppText>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },

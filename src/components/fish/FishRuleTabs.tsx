@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScrollTarget } from '@/components/ui/ScrollBody';
@@ -13,6 +13,7 @@ export function FishRuleTabs({ targetRuleId }: { targetRuleId?: string }) {
   const { t } = useTranslation();
   const rules = useCollection('fishRules');
   const [kind, setKind] = useState(rules.find(({ id }) => id === targetRuleId)?.kind ?? 'custom');
+  const listedKind = useDeferredValue(kind);
 
   return (
     <>
@@ -22,7 +23,7 @@ export function FishRuleTabs({ targetRuleId }: { targetRuleId?: string }) {
         onSelect={setKind}
       />
       {rules
-        .filter((rule) => rule.kind === kind)
+        .filter((rule) => rule.kind === listedKind)
         .map((rule) => (
           <ScrollTarget key={rule.id} isActive={rule.id === targetRuleId}>
             <FishRuleCard rule={rule} isAccent={rule.id === targetRuleId} />

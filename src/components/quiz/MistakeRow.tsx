@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +15,7 @@ import { addMistake, removeMistake, type MistakeEntry } from '@/domain/mistakes'
 import { useOpenEntry } from '@/hooks/useOpenEntry';
 import { SPACING } from '@/styles/tokens';
 
-export function MistakeRow({ mistake, question }: MistakeEntry) {
+export const MistakeRow = memo(function MistakeRow({ mistake, question }: MistakeEntry) {
   const { t } = useTranslation();
   const store = useRecords().mistakes;
   const showSnackbar = useShowSnackbar();
@@ -63,7 +64,7 @@ export function MistakeRow({ mistake, question }: MistakeEntry) {
       </Card>
     </SwipeRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { SPACING } from '@/styles/tokens';
 
-export function DoorMarker() {
+export const DoorMarker = memo(function DoorMarker() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -22,7 +23,7 @@ export function DoorMarker() {
       <View style={styles.wall} />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -54,7 +54,7 @@ export function RoundTable({ seats, marks, onSeatPress, renderCenter }: RoundTab
     ];
     const badge = (
       <SeatBadge
-        labels={labels}
+        {...labels}
         size={badgeSize}
         isEmpty={kind === 'empty'}
         isMarked={mark !== undefined}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -5,33 +6,32 @@ import { createThemedStyles } from '@/hooks/createThemedStyles';
 import type { SeatLabels } from '@/hooks/useSeatLabels';
 import { BRAND_COLORS, RADIUS, SHADOWS } from '@/styles/tokens';
 
-interface SeatBadgeProps {
-  labels: SeatLabels;
+interface SeatBadgeProps extends SeatLabels {
   size: number;
   isEmpty: boolean;
   isMarked: boolean;
   /** Red label across the edge of a marked badge. */
   tag?: string;
-  /** The side of the circle on which `labels.name` is printed, if at all. */
+  /** The side of the circle on which `name` is printed, if at all. */
   nameSide?: 'above' | 'below';
   nameWidth: number;
 }
 
-export function SeatBadge(props: SeatBadgeProps) {
-  const { labels, size, isEmpty, isMarked, tag, nameSide, nameWidth } = props;
+export const SeatBadge = memo(function SeatBadge(props: SeatBadgeProps) {
+  const { badge, name, isHost, size, isEmpty, isMarked, tag, nameSide, nameWidth } = props;
   const styles = useStyles();
   const nameOffset = size + (isMarked ? 8 : 1);
 
   return (
-    <View style={[styles.circle, labels.isHost && styles.host, isEmpty && styles.empty]}>
+    <View style={[styles.circle, isHost && styles.host, isEmpty && styles.empty]}>
       {isMarked && <View style={styles.ring} />}
       <AppText
         variant="subtitle"
         color={isEmpty ? 'textSecondary' : 'accentText'}
         scaling="none"
-        style={[{ fontSize: size * 0.3, lineHeight: size * 0.45 }, labels.isHost && styles.ivory]}
+        style={[{ fontSize: size * 0.3, lineHeight: size * 0.45 }, isHost && styles.ivory]}
       >
-        {labels.badge}
+        {badge}
       </AppText>
       {nameSide && (
         <AppText
@@ -45,7 +45,7 @@ export function SeatBadge(props: SeatBadgeProps) {
             nameSide === 'above' ? { bottom: nameOffset } : { top: nameOffset },
           ]}
         >
-          {labels.name}
+          {name}
         </AppText>
       )}
       {tag && (
@@ -57,7 +57,7 @@ export function SeatBadge(props: SeatBadgeProps) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   circle: {

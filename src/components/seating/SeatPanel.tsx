@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { memo, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -28,7 +28,7 @@ interface SeatPanelProps {
 }
 
 /** Not modal: the table above it stays operable. Closes by button, swipe and Android's back. */
-export function SeatPanel({ seatRole, onClose }: SeatPanelProps) {
+export const SeatPanel = memo(function SeatPanel({ seatRole, onClose }: SeatPanelProps) {
   const { t } = useTranslation();
   const { backButton } = useServices();
   const styles = useStyles();
@@ -95,7 +95,7 @@ export function SeatPanel({ seatRole, onClose }: SeatPanelProps) {
       </SheetSurface>
     </Animated.View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { flexShrink: 1 },

@@ -1,4 +1,5 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
+import { memo } from 'react';
 
 import { FONT_ASSETS, ICON_FONT_FAMILY } from '@/styles/fonts';
 
@@ -16,6 +17,6 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, color, size = 22 }: IconProps) {
+export const Icon = memo(function Icon({ name, color, size = 22 }: IconProps) {
   return <IconSet aria-hidden name={name} color={color} size={size} {...SCALING_PROPS.none} />;
-}
+});

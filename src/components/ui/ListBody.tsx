@@ -12,16 +12,19 @@ interface ListBodyProps<Item> extends FlatListProps<Item> {
 export function ListBody<Item>(props: ListBodyProps<Item>) {
   const { scrollResetKey, contentContainerStyle, ...listProps } = props;
   const listRef = useRef<FlatList<Item>>(null);
+  const previousResetKey = useRef(scrollResetKey);
   useEffect(() => {
+    if (scrollResetKey === previousResetKey.current) return;
+    previousResetKey.current = scrollResetKey;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   return (
     <FlatList
       ref={listRef}
-      initialNumToRender={5}
-      maxToRenderPerBatch={5}
-      windowSize={5}
+      initialNumToRender={4}
+      maxToRenderPerBatch={3}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       {...listProps}

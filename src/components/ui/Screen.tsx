@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { CONTENT_COLUMN, GUTTER, SPACING } from '@/styles/tokens';
 
+import { Deferred } from './Deferred';
 import { Header, type HeaderAction } from './Header';
 import { Snackbar } from './Snackbar';
 
@@ -20,7 +21,10 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The frame of a screen: header, body and footer, clear of the system bars. */
+/**
+ * The frame of a screen: header, body and footer, clear of the system bars. The header commits
+ * first, so that the screen's transition starts while the rest renders.
+ */
 export function Screen({ title, kind = 'page', action, footer, children }: ScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -36,11 +40,13 @@ export function Screen({ title, kind = 'page', action, footer, children }: Scree
   return (
     <View style={[styles.screen, kind !== 'tab' && { paddingBottom: insets.bottom }]}>
       <Header title={title} leftAction={leftActions[kind]} rightAction={action} />
-      <View style={styles.body}>
-        {children}
-        <Snackbar />
-      </View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      <Deferred>
+        <View style={styles.body}>
+          {children}
+          <Snackbar />
+        </View>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Deferred>
     </View>
   );
 }
