@@ -2,7 +2,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-export type PhonePlatform = 'android' | 'ios';
+type PhonePlatform = 'android' | 'ios';
 
 interface ExportMetadata {
   fileMetadata: Record<PhonePlatform, { bundle: string; assets: { path: string }[] }>;

@@ -3,7 +3,7 @@ import type { Language, PhraseReference } from '@/types/content';
 import { getEntry } from './collections';
 
 /** What a phrase card shows of an entry, in one language. */
-export interface PhraseSource {
+interface PhraseSource {
   title?: string;
   lines: string[];
   tip?: string;

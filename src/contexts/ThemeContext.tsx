@@ -7,7 +7,7 @@ import { DAY_COLORS, NIGHT_COLORS, type ThemeColors } from '@/styles/tokens';
 import { createRequiredContext } from './createRequiredContext';
 import { useRecordValue } from './RecordsContext';
 
-export interface Theme {
+interface Theme {
   colors: ThemeColors;
   isDark: boolean;
 }

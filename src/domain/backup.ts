@@ -8,7 +8,7 @@ const versionSchema = z.object({ v: z.number() });
 const payloadSchema = z.object({ v: z.literal(BACKUP_VERSION), favorites: z.array(z.string()) });
 
 export type BackupError = 'empty' | 'noBackup' | 'textBefore' | 'damaged' | 'newer' | 'tooLarge';
-export type ParsedBackup = { toastIds: string[] } | { error: BackupError };
+type ParsedBackup = { toastIds: string[] } | { error: BackupError };
 
 export function createBackup(toastIds: readonly string[]): string {
   const payload = JSON.stringify({ v: BACKUP_VERSION, favorites: toastIds });

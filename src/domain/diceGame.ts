@@ -5,7 +5,7 @@ export const DICE_COUNTS = [1, 2, 3] as const;
 /** The faces of one player's dice. */
 export type Roll = number[];
 
-export type DiceStatus =
+type DiceStatus =
   { kind: 'turn'; playerIndex: number } | { kind: 'win'; playerIndex: number } | { kind: 'tie' };
 
 export function getTotal(roll: Roll): number {

@@ -1,6 +1,6 @@
 import { normalizeText } from './search';
 
-export interface Segment {
+interface Segment {
   text: string;
   isMatch: boolean;
 }

@@ -1,12 +1,12 @@
 import type { Phrase } from '@/types/content';
 
 /** One character of a phrase card. Punctuation has no pinyin. */
-export interface PhraseCell {
+interface PhraseCell {
   character: string;
   pinyin: string;
 }
 
-export interface PhraseLayout {
+interface PhraseLayout {
   rows: PhraseCell[][];
   cellWidth: number;
 }

@@ -6,7 +6,7 @@ import { shuffleItems, type Random } from './random';
 export const QUIZ_LENGTH = 10;
 const MAX_RESULT_COUNT = 20;
 
-export interface DrawnQuestion {
+interface DrawnQuestion {
   question: Question;
   /** Indexes into `question.options`, in display order. */
   optionOrder: number[];

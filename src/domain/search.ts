@@ -40,7 +40,7 @@ export function findItems<Item>(index: readonly IndexedItem<Item>[], terms: stri
 }
 
 /** Returns the terms that `text` does not contain. */
-export function getMissingTerms(text: string, terms: string[]): string[] {
+function getMissingTerms(text: string, terms: string[]): string[] {
   const normalizedText = normalizeText(text);
   return terms.filter((term) => !normalizedText.includes(term));
 }

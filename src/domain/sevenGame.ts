@@ -7,7 +7,7 @@ export type SevenVariant = 'open' | 'hidden';
 export type SevenAnswer = 'say' | 'pass';
 
 /** Why a number is passed (`multiple`, `contains`) or said (`containsButHidden`, `plain`). */
-export type NumberKind = 'multiple' | 'contains' | 'containsButHidden' | 'plain';
+type NumberKind = 'multiple' | 'contains' | 'containsButHidden' | 'plain';
 
 const RECORD_KEYS = { open: 'sevenBestOpen', hidden: 'sevenBestHidden' } as const;
 

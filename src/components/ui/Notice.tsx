@@ -19,7 +19,7 @@ const TONES = {
   error: { icon: 'alert-circle', color: 'danger', fill: 'dangerTint', border: 'dangerTint' },
 } satisfies Record<string, { icon: IconName } & Record<'color' | 'fill' | 'border', ColorName>>;
 
-export interface NoticeProps {
+interface NoticeProps {
   tone?: keyof typeof TONES;
   title?: string;
   text?: string;
