@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test, type Locator, type Page } from '@playwright/test';
 
-import { createFavorites } from './scenarios/sampleRecords';
+import { createSampleFavorites } from './scenarios/sampleRecords';
 import { AppDriver } from './support/AppDriver';
 
 async function launchApp(page: Page, records = {}) {
@@ -99,7 +99,7 @@ test('the active chip follows the scroll', async ({ page }) => {
 });
 
 test('a swipe to the left removes a favourite', async ({ page }) => {
-  const app = await launchApp(page, { favorites: createFavorites(1) });
+  const app = await launchApp(page, { favorites: createSampleFavorites(1) });
   await app.tap('Favourites');
 
   const { x, y } = await getCenter(page.getByTestId('toast-t001'));

@@ -10,6 +10,7 @@ const CONFIGURATIONS: Configuration[] = [
   { device: 'phone', language: 'en', theme: 'dark' },
   { device: 'small', language: 'en', theme: 'light' },
   { device: 'small', language: 'en', theme: 'dark', hasLargeText: true },
+  { device: 'small', language: 'zh', theme: 'light', hasLargeText: true },
   { device: 'tablet', language: 'zh', theme: 'light' },
 ];
 

@@ -110,6 +110,7 @@ it('7. imports an exported backup into cleared data, and skips it the second tim
   await tap('Favourites', 'Import from clipboard');
   expect(screen.getByText('3 added, 0 skipped')).toBeOnTheScreen();
 
+  await advanceTime(1000);
   await tap('Import from clipboard');
   expect(screen.getByText('0 added, 3 skipped')).toBeOnTheScreen();
 });

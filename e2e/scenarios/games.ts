@@ -25,7 +25,7 @@ async function playBomb(app: AppDriver, guesses: string[]) {
   await app.tap(app.t('games.start'));
   for (const guess of guesses) {
     await app.typeText(guess);
-    await app.tap(app.t('numberBomb.guess'));
+    await app.tapInGame(app.t('numberBomb.guess'));
   }
 }
 
@@ -71,7 +71,7 @@ export const GAME_SCENARIOS: Scenario[] = [
   { name: 'bomb-start', open: (app) => playBomb(app, []) },
   { name: 'bomb-invalid-guess', open: (app) => playBomb(app, ['30', '72', '88']) },
   { name: 'bomb-hit', open: (app) => playBomb(app, ['30', '72', '51']) },
-  { name: 'bomb-cornered', open: (app) => playBomb(app, ['50', '52']) },
+  { name: 'bomb-only-secret-left', open: (app) => playBomb(app, ['50', '52']) },
   { name: 'traditional-games', open: (app) => openGame(app, 'traditionalGames') },
   {
     name: 'game-rule',

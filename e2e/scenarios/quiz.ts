@@ -1,5 +1,5 @@
 import type { AppDriver } from '../support/AppDriver';
-import { createMistakes, createQuizResults } from './sampleRecords';
+import { createSampleMistakes, createSampleQuizResults } from './sampleRecords';
 import type { Scenario } from './scenario';
 
 async function startQuiz(app: AppDriver) {
@@ -20,7 +20,7 @@ function createAnswerScenario(name: string, isCorrect: boolean): Scenario {
 function createResultScenario(rank: string, score: number, historyLength: number): Scenario {
   return {
     name: `quiz-result-${rank}`,
-    records: { 'quiz-results': createQuizResults(historyLength) },
+    records: { 'quiz-results': createSampleQuizResults(historyLength) },
     async open(app) {
       await startQuiz(app);
       await app.answerQuiz(score);
@@ -32,13 +32,13 @@ function createResultScenario(rank: string, score: number, historyLength: number
 const openMistakeBook = (app: AppDriver, ...labels: string[]) =>
   app.tap(app.t('quiz.title'), app.t('mistakes.title'), ...labels);
 
-const mistakes = createMistakes(3);
+const mistakes = createSampleMistakes(3);
 
 export const QUIZ_SCENARIOS: Scenario[] = [
   { name: 'quiz-first', open: (app) => app.tap(app.t('quiz.title')) },
   {
     name: 'quiz-history',
-    records: { mistakes, 'quiz-results': createQuizResults(20) },
+    records: { mistakes, 'quiz-results': createSampleQuizResults(20) },
     open: (app) => app.tap(app.t('quiz.title')),
   },
   { name: 'quiz-question', open: startQuiz },
@@ -56,7 +56,7 @@ export const QUIZ_SCENARIOS: Scenario[] = [
   },
   {
     name: 'mistakes-practice',
-    records: { mistakes: createMistakes(83) },
+    records: { mistakes: createSampleMistakes(83) },
     async open(app) {
       await app.fixRandom(0.8);
       await openMistakeBook(app, app.t('mistakes.practice'));

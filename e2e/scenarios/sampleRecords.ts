@@ -7,11 +7,11 @@ function createIds(prefix: string, count: number, step: number): string[] {
   });
 }
 
-export function createFavorites(count: number) {
+export function createSampleFavorites(count: number) {
   return createIds('t', count, Math.floor(60 / count)).map((toastId) => ({ toastId, savedAt: 1 }));
 }
 
-export function createMistakes(count: number) {
+export function createSampleMistakes(count: number) {
   return createIds('q', count, Math.floor(83 / count)).map((questionId, index) => {
     const question = getEntry('questions', 'en', questionId);
     const chosenIndex = (question.answerIndex + 1) % 4;
@@ -19,7 +19,7 @@ export function createMistakes(count: number) {
   });
 }
 
-export function createQuizResults(count: number) {
+export function createSampleQuizResults(count: number) {
   return Array.from({ length: count }, (_, index) => {
     const score = 3 + ((index * 5) % 8);
     return { id: String(index), score, rank: getRank(score), at: index };

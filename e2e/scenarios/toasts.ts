@@ -1,5 +1,5 @@
 import type { AppDriver } from '../support/AppDriver';
-import { createFavorites } from './sampleRecords';
+import { createSampleFavorites } from './sampleRecords';
 import type { Scenario } from './scenario';
 
 async function searchToasts(app: AppDriver, queries: { zh: string; en: string }) {
@@ -12,7 +12,7 @@ async function importText(app: AppDriver, text: string) {
   await app.tap(app.t('favorites.title'), app.t('backup.import'));
 }
 
-const favorites = createFavorites(4);
+const favorites = createSampleFavorites(4);
 
 export const TOAST_SCENARIOS: Scenario[] = [
   { name: 'toasts', records: { favorites }, open: (app) => app.tap(app.t('toasts.title')) },

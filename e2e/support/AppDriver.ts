@@ -9,6 +9,8 @@ import type { Language } from '@/types/content';
 import { DEVICES } from './devices';
 import { scaleText } from './scaleText';
 
+const DOUBLE_TAP_TIMEOUT_MS = 400;
+
 export interface Configuration {
   language: Language;
   theme: 'light' | 'dark';
@@ -98,7 +100,7 @@ export class AppDriver {
   /** Taps a game's button, late enough not to be dropped as a double tap. */
   async tapInGame(...labels: string[]): Promise<void> {
     for (const label of labels) {
-      await this.page.waitForTimeout(250);
+      await this.page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
       await this.tap(label);
     }
   }

@@ -5,13 +5,13 @@ export function findLayoutProblems(): string[] {
   const root = document.querySelector('[aria-modal]') ?? document.body;
   const problems: string[] = [];
 
-  function selectShown(selector: string): HTMLElement[] {
+  function selectVisibleElements(selector: string): HTMLElement[] {
     return [...root.querySelectorAll<HTMLElement>(selector)].filter(
       (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'),
     );
   }
 
-  function report(problem: string, element: HTMLElement): void {
+  function reportProblem(problem: string, element: HTMLElement): void {
     problems.push(`${problem}: ${(element.ariaLabel ?? element.textContent ?? '').slice(0, 60)}`);
   }
 
@@ -47,24 +47,30 @@ export function findLayoutProblems(): string[] {
     );
   }
 
+  /** Whether another element is on top of `control` at each position that it scrolls to. */
   function isCovered(control: HTMLElement): boolean {
-    control.scrollIntoView({ block: 'center', inline: 'center' });
-    const { x, y, width, height } = control.getBoundingClientRect();
-    return !control.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+    return (['center', 'start'] as const).every((block) => {
+      control.scrollIntoView({ block, inline: 'center' });
+      const { x, y, width, height } = control.getBoundingClientRect();
+      return !control.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+    });
   }
 
   if (document.documentElement.scrollWidth > innerWidth) problems.push('The page overflows');
 
-  for (const text of selectShown('[dir=auto]:not(input)')) {
-    if (isClipped(text) || text.scrollWidth > text.clientWidth + TOLERANCE) report('Cut off', text);
-    if (hasBrokenWord(text)) report('Word broken across lines', text);
+  for (const text of selectVisibleElements('[dir=auto]:not(input)')) {
+    if (isClipped(text) || text.scrollWidth > text.clientWidth + TOLERANCE)
+      reportProblem('Cut off', text);
+    if (hasBrokenWord(text)) reportProblem('Word broken across lines', text);
   }
 
-  for (const control of selectShown('[role=button], [role=radio], [role=tab], input')) {
+  for (const control of selectVisibleElements('[role=button], [role=radio], [role=tab], input')) {
     const { width, height } = control.getBoundingClientRect();
-    if (Math.min(width, height) < MIN_TARGET_SIZE - 0.5) report('Target under 44 pt', control);
-    if (!control.ariaLabel) report('No accessible name', control);
-    if (control.ariaDisabled !== 'true' && isCovered(control)) report('Unreachable', control);
+    if (Math.min(width, height) < MIN_TARGET_SIZE - 0.5)
+      reportProblem('Target under 44 pt', control);
+    if (!control.ariaLabel) reportProblem('No accessible name', control);
+    if (control.ariaDisabled !== 'true' && isCovered(control))
+      reportProblem('Unreachable', control);
   }
 
   return problems;

@@ -4,14 +4,17 @@ export function hasFavorite(favorites: readonly Favorite[], toastId: string): bo
   return favorites.some((favorite) => favorite.toastId === toastId);
 }
 
-/** Adds the toasts that are not saved yet, in their given order, ahead of the saved ones. */
+/** Adds the toasts that are not saved yet. Each is 1 ms older than the last, to keep their order. */
 export function addFavorites(
   favorites: readonly Favorite[],
   toastIds: readonly string[],
   savedAt: number,
 ): Favorite[] {
   const newToastIds = [...new Set(toastIds)].filter((toastId) => !hasFavorite(favorites, toastId));
-  return [...newToastIds.map((toastId) => ({ toastId, savedAt })), ...favorites];
+  return [
+    ...newToastIds.map((toastId, index) => ({ toastId, savedAt: savedAt - index })),
+    ...favorites,
+  ];
 }
 
 export function removeFavorite(favorites: readonly Favorite[], toastId: string): Favorite[] {

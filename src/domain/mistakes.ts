@@ -6,8 +6,8 @@ export interface MistakeEntry {
   question: Question;
 }
 
-export function removeMistake(mistakes: readonly Mistake[], questionId: string): Mistake[] {
-  return mistakes.filter((mistake) => mistake.questionId !== questionId);
+export function removeMistakes(mistakes: readonly Mistake[], questionIds: string[]): Mistake[] {
+  return mistakes.filter(({ questionId }) => !questionIds.includes(questionId));
 }
 
 /**
@@ -18,7 +18,7 @@ export function addMistake(mistakes: readonly Mistake[], mistake: Mistake): Mist
   const existing = mistakes.find(({ questionId }) => questionId === mistake.questionId);
   const latest = existing && existing.lastAt > mistake.lastAt ? existing : mistake;
   const wrongCount = mistake.wrongCount + (existing?.wrongCount ?? 0);
-  return [{ ...latest, wrongCount }, ...removeMistake(mistakes, mistake.questionId)];
+  return [{ ...latest, wrongCount }, ...removeMistakes(mistakes, [mistake.questionId])];
 }
 
 /** Returns the mistakes whose questions exist, most recent first. */

@@ -13,8 +13,8 @@ export interface BombGame {
   /** The player whose turn it is or, once `loss` is set, the loser. */
   playerIndex: number;
   guesses: { playerIndex: number; value: number }[];
-  /** `hit`: the player guessed the secret. `cornered`: only the secret was left to guess. */
-  loss?: 'hit' | 'cornered';
+  /** `hit`: the player guessed the secret. `onlySecretLeft`: only the secret was left to guess. */
+  loss?: 'hit' | 'onlySecretLeft';
 }
 
 export function createBombGame(playerCount: number, random: Random): BombGame {
@@ -38,6 +38,6 @@ export function applyGuess(game: BombGame, guess: number): BombGame {
   const low = guess < game.secret ? guess : game.low;
   const high = guess > game.secret ? guess : game.high;
   const playerIndex = (game.playerIndex + 1) % game.playerCount;
-  const loss = high - low === 2 ? 'cornered' : undefined;
+  const loss = high - low === 2 ? 'onlySecretLeft' : undefined;
   return { ...game, low, high, playerIndex, guesses, loss };
 }

@@ -14,9 +14,18 @@ export function normalizeText(text: string): string {
     .replace(/[-\u2010-\u2015]/g, ' ');
 }
 
-/** Returns the distinct normalised terms of `query`. A blank query has none. */
+/** Removes quotes and sentence punctuation around a word. Punctuation alone stays literal. */
+function trimPunctuation(term: string): string {
+  if (!/[a-z\d\u4e00-\u9fff]/.test(term)) return term;
+  return term.replace(/^["'「《]+/, '').replace(/["'」》?!。.;:]{1,8}$/, '');
+}
+
+/** Returns the distinct normalised terms of `query`, which spaces or commas separate. */
 export function parseQuery(query: string): string[] {
-  return [...new Set(normalizeText(query).split(/\s+/))].filter((term) => term !== '');
+  const terms = normalizeText(query)
+    .split(/[\s,、]+/)
+    .map(trimPunctuation);
+  return [...new Set(terms)].filter((term) => term !== '');
 }
 
 export interface IndexedItem<Item> {

@@ -42,6 +42,8 @@ export function getSeatLayout(headcount: number): SeatKind[] {
   return markEmptyChair(seats, headcount);
 }
 
+export const STANDARD_SEATS = getSeatLayout(SEAT_COUNT);
+
 /** Returns the same chairs as `getSeatLayout`, for an occasion with no host and guest roles. */
 export function getOpenSeatLayout(headcount: number): SeatKind[] {
   return getSeatLayout(headcount).map((kind) => {

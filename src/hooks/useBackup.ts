@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -8,6 +7,10 @@ import { createBackup, parseBackup, type BackupError } from '@/domain/backup';
 import { addFavorites, planImport } from '@/domain/favorites';
 
 import { useFavorites, useKnownToastIds } from './useFavorites';
+import { useTapThrottle } from './useTapThrottle';
+
+/** Long enough for the share sheet to cover the buttons. */
+const EXPORT_INTERVAL_MS = 1000;
 
 export interface BackupReport {
   tone: 'success' | 'error';
@@ -29,7 +32,8 @@ export function useBackup(onReport: (report: BackupReport) => void) {
   const store = useRecords().favorites;
   const favorites = useFavorites();
   const knownToastIds = useKnownToastIds();
-  const isBusy = useRef(false);
+  const throttleExport = useTapThrottle(EXPORT_INTERVAL_MS);
+  const throttleImport = useTapThrottle();
 
   async function exportBackup() {
     const backup = createBackup(favorites.map(({ toastId }) => toastId));
@@ -64,16 +68,8 @@ export function useBackup(onReport: (report: BackupReport) => void) {
     onReport({ tone: 'success', title: t('backup.imported', counts), text });
   }
 
-  /** Ignores a tap that arrives while an earlier action is still running. */
-  async function runExclusively(action: () => Promise<void>) {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    await action();
-    isBusy.current = false;
-  }
-
   return {
-    exportBackup: () => runExclusively(exportBackup),
-    importBackup: () => runExclusively(importBackup),
+    exportBackup: () => throttleExport(exportBackup),
+    importBackup: () => throttleImport(importBackup),
   };
 }

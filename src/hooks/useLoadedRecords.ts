@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { StorageService } from '@/services/storage';
-import { createRecords, loadRecords, type Records } from '@/storage/records';
+import { createRecords, synchronizeRecords, type Records } from '@/storage/records';
 
 /** Returns the record stores once their files have been read, and `null` until then. */
 export function useLoadedRecords(storage: StorageService): Records | null {
@@ -9,7 +9,7 @@ export function useLoadedRecords(storage: StorageService): Records | null {
 
   useEffect(() => {
     const records = createRecords(storage);
-    void loadRecords(records).then(() => setLoadedRecords(records));
+    void synchronizeRecords(records).then(() => setLoadedRecords(records));
   }, [storage]);
 
   return loadedRecords;

@@ -5,7 +5,7 @@ import { parseQuery } from '@/domain/search';
 /** Unfinished pinyin reaches the field as Latin letters, which match nothing for a moment. */
 export const NO_MATCH_DELAY_MS = 500;
 
-/** Returns the terms in force and a setter for the query. A query with no match applies late. */
+/** Returns the current terms and the query's setter. Terms with no match apply after a delay. */
 export function useSearchTerms(
   hasMatches: (terms: string[]) => boolean,
 ): [string[], (query: string) => void] {

@@ -17,12 +17,14 @@ import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 /** `number` is the one to answer, so the streak is `number - 1`. */
 export type SevenRun = { number: number } & (
   | { phase: 'ready' | 'paused' }
-  /** `deadline` is on the `performance.now()` clock. */
+  /** `deadline` and `endTime` are on the `performance.now()` clock. */
   | { phase: 'running'; deadline: number }
-  | { phase: 'ended'; cause: 'timeout' | 'wrongAnswer'; isRecord: boolean }
+  | { phase: 'ended'; cause: 'timeout' | 'wrongAnswer'; isRecord: boolean; endTime: number }
 );
 
 const READY_RUN: SevenRun = { phase: 'ready', number: 1 };
+/** A late answer lands on "Play again", and must not clear the outcome. */
+export const RESTART_DELAY_MS = 800;
 
 export function useSevenGame() {
   const { haptics } = useServices();
@@ -37,12 +39,24 @@ export function useSevenGame() {
     setRun({ phase: 'running', number, deadline: performance.now() + ANSWER_TIMEOUT_MS });
   }
 
+  /** Starts at 1, or resumes a paused run with the full time for its number. */
+  function startRun() {
+    if (run.phase === 'ended' && performance.now() - run.endTime < RESTART_DELAY_MS) return;
+    showNumber(run.phase === 'paused' ? run.number : 1);
+  }
+
   function saveStreak() {
     store.update((record) => recordStreak(record, variant, streak));
   }
 
   function endRun(cause: 'timeout' | 'wrongAnswer') {
-    setRun({ phase: 'ended', number: run.number, cause, isRecord: streak > bestStreak });
+    setRun({
+      phase: 'ended',
+      number: run.number,
+      cause,
+      isRecord: streak > bestStreak,
+      endTime: performance.now(),
+    });
     saveStreak();
   }
 
@@ -81,8 +95,7 @@ export function useSevenGame() {
     hasTimeLimit,
     submitAnswer,
     pauseRun,
-    /** Starts at 1, or resumes a paused run with the full time for its number. */
-    startRun: () => showNumber(run.phase === 'paused' ? run.number : 1),
+    startRun,
     selectVariant(nextVariant: SevenVariant) {
       if (nextVariant === variant) return;
       setVariant(nextVariant);

@@ -7,14 +7,14 @@ import type { CategoryId } from '@/types/content';
 import { useCollection } from './useContent';
 import { useSearchTerms } from './useSearchTerms';
 
-/** The state of the Toast Library: the query, the category, and the random pick that leads. */
+/** The state of the Toast Library: the query, the category, and the random pick, listed first. */
 export function useToastFilter() {
   const allToasts = useCollection('toasts');
   const index = useMemo(
     () => createSearchIndex(allToasts, ({ text, keywords }) => [text, ...keywords]),
     [allToasts],
   );
-  const [category, selectCategory] = useState<CategoryId>();
+  const [category, setCategory] = useState<CategoryId>();
   const [terms, setQuery] = useSearchTerms(
     (nextTerms) => nextTerms.length === 0 || filterToasts(index, nextTerms, category).length > 0,
   );
@@ -30,8 +30,14 @@ export function useToastFilter() {
     terms,
     category,
     randomToast,
-    setQuery,
-    selectCategory,
+    changeQuery(query: string) {
+      setQuery(query);
+      setRandomToastId(undefined);
+    },
+    selectCategory(nextCategory: CategoryId | undefined) {
+      setCategory(nextCategory);
+      setRandomToastId(undefined);
+    },
     pickRandom() {
       const toast = pickRandomToast(matches, randomToastId, Math.random);
       startTransition(() => setRandomToastId(toast?.id));

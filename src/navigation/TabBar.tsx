@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.row}>
+      <View role="tablist" collapsable={false} style={styles.row}>
         {TABS.map(({ name, icon, activeIcon }) => {
           const isActive = name === activeName;
           const color = isActive ? 'primary' : 'textSecondary';

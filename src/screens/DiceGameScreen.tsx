@@ -11,14 +11,14 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useServices } from '@/contexts/ServicesContext';
 import { DICE_COUNTS, getDiceStatus, getTotal, rollDice, type Roll } from '@/domain/diceGame';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useBounceFilter } from '@/hooks/useBounceFilter';
+import { useTapThrottle } from '@/hooks/useTapThrottle';
 
 const PLAYER_INDEXES = [0, 1];
 
 export function DiceGameScreen() {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const filterBounce = useBounceFilter();
+  const throttleTap = useTapThrottle();
   const [diceCount, setDiceCount] = useState(2);
   const [rolls, setRolls] = useState<Roll[]>([]);
   const status = getDiceStatus(rolls);
@@ -28,9 +28,10 @@ export function DiceGameScreen() {
   useAnnouncement([...totals, title].join('. '));
 
   function playTurn() {
-    if (status.kind !== 'turn') return setRolls([]);
+    if (status.kind === 'win') return setRolls([]);
     haptics.playTick();
-    setRolls([...rolls, rollDice(diceCount, Math.random)]);
+    const earlierRolls = status.kind === 'tie' ? [] : rolls;
+    setRolls([...earlierRolls, rollDice(diceCount, Math.random)]);
   }
 
   function selectDiceCount(nextDiceCount: number) {
@@ -47,7 +48,7 @@ export function DiceGameScreen() {
           variant="gold"
           icon="dice-outline"
           label={t(`dice.${status.kind}.action`)}
-          onPress={() => filterBounce(playTurn)}
+          onPress={() => throttleTap(playTurn)}
         />
       }
     >

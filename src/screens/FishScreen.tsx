@@ -18,7 +18,7 @@ export function FishScreen({ route }: ScreenProps<'Fish'>) {
           {t('fish.variationNote')}
         </AppText>
         <Deferred>
-          <FishRuleTabs targetRuleId={route.params?.entryId} />
+          <FishRuleTabs initialRuleId={route.params?.entryId} />
         </Deferred>
       </ScrollBody>
     </Screen>

@@ -6,15 +6,11 @@ import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { TitleCard } from '@/components/ui/TitleCard';
+import { PLAYABLE_GAMES } from '@/hooks/useOpenEntry';
 import { GLYPHS } from '@/styles/glyphs';
 import type { ScreenProps } from '@/types/navigation';
 
-const GAMES = [
-  { key: 'seven', screen: 'SevenGame' },
-  { key: 'dice', screen: 'DiceGame' },
-  { key: 'numberBomb', screen: 'NumberBomb' },
-  { key: 'traditionalGames', screen: 'TraditionalGames' },
-] as const;
+const GAMES = [...PLAYABLE_GAMES, { key: 'traditionalGames', screen: 'TraditionalGames' }] as const;
 
 export function GamesScreen({ navigation }: ScreenProps<'Games'>) {
   const { t } = useTranslation();

@@ -4,21 +4,15 @@ import { TermCard } from '@/components/help/TermCard';
 import { ListBody } from '@/components/ui/ListBody';
 import { Screen } from '@/components/ui/Screen';
 import { useCollection } from '@/hooks/useContent';
-import type { ScreenProps } from '@/types/navigation';
+import { useSearchAction } from '@/hooks/useSearchAction';
 
-export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>) {
+export function GlossaryScreen() {
   const { t } = useTranslation();
+  const searchAction = useSearchAction();
   const terms = useCollection('glossary');
 
   return (
-    <Screen
-      title={t('glossary.title')}
-      action={{
-        icon: 'search',
-        label: t('search.title'),
-        onPress: () => navigation.navigate('Search'),
-      }}
-    >
+    <Screen title={t('glossary.title')} action={searchAction}>
       <ListBody
         data={terms}
         initialNumToRender={8}

@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useCollection } from '@/hooks/useContent';
+import { useSearchAction } from '@/hooks/useSearchAction';
 import { GLYPHS } from '@/styles/glyphs';
 
 const GUIDES = [
@@ -18,20 +19,13 @@ const GUIDES = [
 
 export function HelpScreen() {
   const { t } = useTranslation();
+  const searchAction = useSearchAction();
   const navigation = useNavigation();
   const declines = useCollection('declines');
   const waiterCards = useCollection('waiterCards');
 
   return (
-    <Screen
-      kind="tab"
-      title={t('tabs.Help')}
-      action={{
-        icon: 'search',
-        label: t('search.title'),
-        onPress: () => navigation.navigate('Search'),
-      }}
-    >
+    <Screen kind="tab" title={t('tabs.Help')} action={searchAction}>
       <ScrollBody>
         <SectionTitle>{t('decline.title')}</SectionTitle>
         <PhraseCardGrid

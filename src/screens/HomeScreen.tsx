@@ -17,8 +17,8 @@ export function HomeScreen() {
 
   return (
     <View style={styles.screen}>
-      {/* Keeps the status bar on a dark ground after the hero has scrolled away. */}
-      <View style={[styles.statusBarGround, { height: insets.top }]} />
+      {/* Keeps a dark background behind the status bar when the hero scrolls out of view. */}
+      <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <ScrollView bounces={false}>
         <HomeHero />
         <View style={styles.content}>
@@ -34,7 +34,7 @@ export function HomeScreen() {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  statusBarGround: { backgroundColor: colors.headerTop },
+  statusBarBackground: { backgroundColor: colors.headerTop },
   content: {
     ...CONTENT_COLUMN,
     gap: SPACING.md,

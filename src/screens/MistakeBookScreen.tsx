@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MistakeRow } from '@/components/quiz/MistakeRow';
@@ -9,21 +9,34 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListBody } from '@/components/ui/ListBody';
 import { Screen } from '@/components/ui/Screen';
 import { useRecords } from '@/contexts/RecordsContext';
+import { useShowSnackbar } from '@/contexts/SnackbarContext';
+import { addMistake, removeMistakes } from '@/domain/mistakes';
 import { useMistakes } from '@/hooks/useMistakes';
+import { useUndoableRemoval } from '@/hooks/useUndoableRemoval';
 import { GLYPHS } from '@/styles/glyphs';
 import type { ScreenProps } from '@/types/navigation';
+import type { Mistake } from '@/types/records';
 
 export function MistakeBookScreen({ navigation }: ScreenProps<'MistakeBook'>) {
   const { t } = useTranslation();
   const store = useRecords().mistakes;
+  const showSnackbar = useShowSnackbar();
   const entries = useMistakes();
   const [isConfirming, setIsConfirming] = useState(false);
+  const removal = useUndoableRemoval<Mistake>(
+    useCallback(
+      ({ questionId }) => store.update((all) => removeMistakes(all, [questionId])),
+      [store],
+    ),
+    useCallback((mistake) => store.update((all) => addMistake(all, mistake)), [store]),
+  );
 
   function clearMistakes() {
     setIsConfirming(false);
     // Only the entries on screen: stored ones that are hidden, or not read yet, are kept.
-    const questionIds = new Set(entries.map(({ question }) => question.id));
-    store.update((mistakes) => mistakes.filter(({ questionId }) => !questionIds.has(questionId)));
+    const questionIds = entries.map(({ question }) => question.id);
+    store.update((mistakes) => removeMistakes(mistakes, questionIds));
+    showSnackbar(null);
   }
 
   function startQuiz() {
@@ -54,7 +67,7 @@ export function MistakeBookScreen({ navigation }: ScreenProps<'MistakeBook'>) {
         data={entries}
         initialNumToRender={3}
         keyExtractor={({ question }) => question.id}
-        renderItem={({ item }) => <MistakeRow {...item} />}
+        renderItem={({ item }) => <MistakeRow {...item} removal={removal} />}
         ListEmptyComponent={
           <EmptyState
             glyph={GLYPHS.mistakes}

@@ -6,6 +6,7 @@ import { BombGuessList } from '@/components/games/BombGuessList';
 import { BombOutcome } from '@/components/games/BombOutcome';
 import { BombRange } from '@/components/games/BombRange';
 import { BombSetup } from '@/components/games/BombSetup';
+import { ForFunNotice } from '@/components/games/ForFunNotice';
 import { GameScreen } from '@/components/games/GameScreen';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -61,8 +62,8 @@ export function NumberBombScreen() {
 
   // The range and the form come first, so that they stay above the keyboard on a small phone.
   return (
-    <GameScreen title={title}>
-      <ScrollBody key="play" keyboardDismissMode="on-drag">
+    <GameScreen title={title} hasKeyboard>
+      <ScrollBody key="play" keyboardDismissMode="on-drag" automaticallyAdjustKeyboardInsets>
         <BombRange game={game} />
         <BombGuessForm
           game={game}
@@ -71,6 +72,7 @@ export function NumberBombScreen() {
             setGame(applyGuess(game, guess));
           }}
         />
+        <ForFunNotice />
         <BombGuessList game={game} />
       </ScrollBody>
     </GameScreen>

@@ -45,7 +45,7 @@ export function PhraseCardScreen({ route: { params: reference } }: ScreenProps<'
             onSelect={setStepIndex}
           />
         )}
-        <PhrasePanel phrase={phrase} heightShare={0.5} />
+        <PhrasePanel phrase={phrase} heightRatio={0.5} />
         {tip && <Notice text={tip} />}
       </ScrollBody>
     </Screen>

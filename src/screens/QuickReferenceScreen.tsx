@@ -6,7 +6,8 @@ import { ShareImageTask } from '@/components/quickReference/ShareImageTask';
 import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/DividedList';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollBody, ScrollTarget } from '@/components/ui/ScrollBody';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ScrollTarget } from '@/components/ui/ScrollTarget';
 import { useCollection } from '@/hooks/useContent';
 import type { ScreenProps } from '@/types/navigation';
 

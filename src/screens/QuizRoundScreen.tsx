@@ -7,7 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollBody, ScrollTarget } from '@/components/ui/ScrollBody';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ScrollTarget } from '@/components/ui/ScrollTarget';
 import { useShowSnackbar } from '@/contexts/SnackbarContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useQuizRound } from '@/hooks/useQuizRound';
@@ -67,6 +68,7 @@ export function QuizRoundScreen({ navigation, route }: ScreenProps<'QuizRound'>)
             displayIndex={displayIndex}
             text={question.options[optionIndex] ?? ''}
             verdict={getVerdict(optionIndex)}
+            isAnswered={isAnswered}
             onPress={() => round.answerQuestion(optionIndex)}
           />
         ))}

@@ -17,7 +17,8 @@ export function SearchScreen() {
   const searchFieldRef = useRef<SearchFieldHandle>(null);
   const { terms, results, setQuery } = useHandbookSearch();
   const hasQuery = terms.length > 0;
-  useAnnouncement(hasQuery ? t('search.count', { count: results.length }) : undefined);
+  const summary = t('search.count', { count: results.length });
+  useAnnouncement(hasQuery ? [...terms, summary].join(', ') : undefined);
 
   return (
     <Screen title={t('search.title')}>

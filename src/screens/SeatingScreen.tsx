@@ -10,12 +10,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Deferred } from '@/components/ui/Deferred';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { getSeatLayout, SEAT_COUNT } from '@/domain/seating';
+import { STANDARD_SEATS } from '@/domain/seating';
 import { useCollection } from '@/hooks/useContent';
 import { GUTTER, SPACING } from '@/styles/tokens';
 import type { ScreenProps } from '@/types/navigation';
 
-const SEATS = getSeatLayout(SEAT_COUNT);
 /** In a window shorter than this, the panel may also cover the door marker. */
 const SHORT_WINDOW_HEIGHT = 700;
 const DOOR_MARKER_HEIGHT = 28;
@@ -34,7 +33,7 @@ export function SeatingScreen({ route }: ScreenProps<'Seating'>) {
   const panelTop = GUTTER + tableHeight - (isShortWindow ? DOOR_MARKER_HEIGHT : 0);
 
   function selectSeat(seatIndex: number) {
-    setSelectedRoleId(SEATS[seatIndex]);
+    setSelectedRoleId(STANDARD_SEATS[seatIndex]);
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
@@ -42,7 +41,11 @@ export function SeatingScreen({ route }: ScreenProps<'Seating'>) {
     <Screen title={t('seating.title')}>
       <ScrollBody ref={scrollRef}>
         <View onLayout={({ nativeEvent }) => setTableHeight(nativeEvent.layout.height)}>
-          <RoundTable seats={SEATS} marks={seatRole ? [seatRole] : []} onSeatPress={selectSeat} />
+          <RoundTable
+            seats={STANDARD_SEATS}
+            marks={seatRole ? [seatRole] : []}
+            onSeatPress={selectSeat}
+          />
         </View>
         <View aria-hidden={seatRole !== undefined} style={styles.regions}>
           <AppText variant="caption" color="textSecondary" isCentered>

@@ -8,14 +8,17 @@ import { StatCard } from '@/components/games/StatCard';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { ScrollBody, ScrollTarget } from '@/components/ui/ScrollBody';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ScrollTarget } from '@/components/ui/ScrollTarget';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useBounceFilter } from '@/hooks/useBounceFilter';
+import { useTapThrottle } from '@/hooks/useTapThrottle';
 import { useSevenGame } from '@/hooks/useSevenGame';
 import { SPACING } from '@/styles/tokens';
 
 const VARIANTS = ['open', 'hidden'] as const;
+/** Shorter than the default, because a fast player answers about three times a second. */
+const ANSWER_INTERVAL_MS = 220;
 const START_LABELS = {
   ready: 'games.start',
   paused: 'seven.resume',
@@ -24,7 +27,7 @@ const START_LABELS = {
 
 export function SevenGameScreen() {
   const { t } = useTranslation();
-  const filterBounce = useBounceFilter();
+  const throttleTap = useTapThrottle(ANSWER_INTERVAL_MS);
   const { run, variant, ...game } = useSevenGame();
   const isRunning = run.phase === 'running';
   useAnnouncement(isRunning ? String(run.number) : undefined);
@@ -37,7 +40,7 @@ export function SevenGameScreen() {
           isLarge
           variant={answer === 'say' ? 'outline' : 'gold'}
           label={t(`seven.${answer}`)}
-          onPress={() => filterBounce(() => game.submitAnswer(answer))}
+          onPress={() => throttleTap(() => game.submitAnswer(answer))}
           style={styles.answerButton}
         />
       ))}
@@ -47,7 +50,7 @@ export function SevenGameScreen() {
       isLarge
       variant="gold"
       label={t(START_LABELS[run.phase])}
-      onPress={() => filterBounce(game.startRun)}
+      onPress={() => throttleTap(game.startRun)}
     />
   );
 
@@ -73,7 +76,7 @@ export function SevenGameScreen() {
           <StatCard label={t('seven.currentStreak')} value={game.streak} />
           <StatCard label={t('seven.bestStreak')} value={game.bestStreak} />
         </Row>
-        <View style={styles.stage}>
+        <View style={styles.ringArea}>
           {/* On a short screen, or with large text, the ring starts below the fold. */}
           <ScrollTarget key={run.phase} isActive={run.phase !== 'ready'}>
             <SevenRing run={run} hasTimeLimit={game.hasTimeLimit} />
@@ -92,6 +95,6 @@ export function SevenGameScreen() {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, paddingBottom: SPACING.xs },
-  stage: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+  ringArea: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
   answerButton: { flex: 1 },
 });

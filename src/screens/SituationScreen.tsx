@@ -36,7 +36,7 @@ export function SituationScreen({ navigation, route }: ScreenProps<'Situation'>)
         </Card>
         <SectionTitle>{t('situations.sayThis')}</SectionTitle>
         {getPhrases(reference).map((phrase) => (
-          <PhrasePanel key={phrase.chinese} phrase={phrase} heightShare={0.3} />
+          <PhrasePanel key={phrase.chinese} phrase={phrase} heightRatio={0.3} />
         ))}
       </ScrollBody>
     </Screen>

@@ -27,7 +27,7 @@ export function ToastLibraryScreen() {
   const { toasts, terms, category, randomToast, ...filter } = useToastFilter();
   const isFiltered = terms.length > 0 || category !== undefined;
   const summary = t('toasts.count', { count: toasts.length });
-  useAnnouncement(randomToast?.text ?? (isFiltered ? summary : undefined));
+  useAnnouncement(randomToast?.text ?? (isFiltered ? [...terms, summary].join(', ') : undefined));
 
   function clearFilter() {
     filter.selectCategory(undefined);
@@ -53,7 +53,7 @@ export function ToastLibraryScreen() {
         <SearchField
           ref={searchFieldRef}
           label={t('toasts.search')}
-          onChangeText={filter.setQuery}
+          onChangeText={filter.changeQuery}
         />
         <Button
           variant="gold"

@@ -8,7 +8,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { Deferred } from '@/components/ui/Deferred';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { ScrollBody, ScrollTarget } from '@/components/ui/ScrollBody';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useCollection } from '@/hooks/useContent';
 import { SPACING } from '@/styles/tokens';
 import type { Act } from '@/types/content';
@@ -27,13 +27,19 @@ export function ToastingFlowScreen({ route }: ScreenProps<'ToastingFlow'>) {
   const acts = useCollection('acts');
   const scrollRef = useRef<ScrollView>(null);
   const actOffsets = useRef(new Map<string, number>());
+  /** The act to scroll to as soon as it is laid out. */
+  const pendingActId = useRef(route.params?.entryId);
   const [activeActId, setActiveActId] = useState(route.params?.entryId ?? acts[0]?.id);
   // The last act fills the viewport, so that every act can scroll to the top.
   const lastActHeight = useWindowDimensions().height - insets.top - insets.bottom - CHROME_HEIGHT;
+  // A scroll is clamped to the mounted content, so a link to an act mounts all of them at once.
+  const immediateActCount = route.params ? acts.length : FIRST_ACT_COUNT;
 
   function scrollToAct(actId: string) {
     setActiveActId(actId);
-    const offset = actOffsets.current.get(actId) ?? 0;
+    const offset = actOffsets.current.get(actId);
+    pendingActId.current = offset === undefined ? actId : undefined;
+    if (offset === undefined) return;
     scrollRef.current?.scrollTo({ y: offset - SPACING.xs, animated: false });
   }
 
@@ -49,12 +55,13 @@ export function ToastingFlowScreen({ route }: ScreenProps<'ToastingFlow'>) {
       <View
         key={act.id}
         testID={`act-${act.id}`}
-        onLayout={({ nativeEvent }) => actOffsets.current.set(act.id, nativeEvent.layout.y)}
+        onLayout={({ nativeEvent }) => {
+          actOffsets.current.set(act.id, nativeEvent.layout.y);
+          if (act.id === pendingActId.current) scrollToAct(act.id);
+        }}
         style={isLast && [styles.lastAct, { minHeight: lastActHeight }]}
       >
-        <ScrollTarget isActive={act.id === route.params?.entryId}>
-          <ActCard act={act} />
-        </ScrollTarget>
+        <ActCard act={act} />
         {isLast && <Notice tone="health" text={t('toastingFlow.closingNote')} />}
       </View>
     );
@@ -74,8 +81,8 @@ export function ToastingFlowScreen({ route }: ScreenProps<'ToastingFlow'>) {
         onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.y)}
         contentStyle={styles.timeline}
       >
-        {acts.slice(0, FIRST_ACT_COUNT).map(renderAct)}
-        <Deferred>{acts.slice(FIRST_ACT_COUNT).map(renderAct)}</Deferred>
+        {acts.slice(0, immediateActCount).map(renderAct)}
+        <Deferred>{acts.slice(immediateActCount).map(renderAct)}</Deferred>
       </ScrollBody>
     </Screen>
   );

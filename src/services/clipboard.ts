@@ -11,6 +11,6 @@ export const deviceClipboard: ClipboardService = {
   readText: () => getStringAsync().catch(() => ''),
   async writeText(text) {
     const isWritten = await setStringAsync(text);
-    if (!isWritten) throw new Error('setStringAsync returned false');
+    if (!isWritten) throw new Error(`setStringAsync returned false for ${text.length} characters.`);
   },
 };

@@ -18,5 +18,7 @@ export const deviceScreenReader: ScreenReaderService = {
       subscription.remove();
     };
   },
-  announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+  // Queued, so that VoiceOver's own speech about a new screen does not cut the message off.
+  announce: (message) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
 };

@@ -7,7 +7,8 @@ export interface TextSizeService {
 }
 
 export const deviceTextSize: TextSizeService = {
-  getScale: () => PixelRatio.getFontScale(),
+  // Android widens a float, so its 1.3 arrives as 1.29999995.
+  getScale: () => Math.round(PixelRatio.getFontScale() * 100) / 100,
   subscribe(listener) {
     const subscription = Dimensions.addEventListener('change', listener);
     return () => subscription.remove();

@@ -14,8 +14,8 @@ export interface RecordStore<T> {
    * not been read yet, it runs again on the file's value.
    */
   update(change: Change<T>): void;
-  /** Runs any outstanding removal, read and write. Resolves to `false` if one of them failed. */
-  synchronize(): Promise<boolean>;
+  /** Runs any outstanding removal, read and write. Never rejects. */
+  synchronize(): Promise<void>;
   /** Restores the default synchronously. Resolves to `false` if a file could not be removed. */
   reset(): Promise<boolean>;
 }
@@ -37,7 +37,7 @@ export function createRecordStore<T>(
   let changesToReplay: Change<T>[] = [];
   /** Invalid file content, which is copied aside before the file is replaced. */
   let damagedContent: string | null = null;
-  let lastSynchronization = Promise.resolve(true);
+  let lastSynchronization = Promise.resolve();
 
   function setValue(nextValue: T): void {
     if (nextValue === value) return;
@@ -79,18 +79,17 @@ export function createRecordStore<T>(
   }
 
   /** A failed step stays pending for the next call, and the steps after it do not run. */
-  async function runPendingSteps(): Promise<boolean> {
+  async function runPendingSteps(): Promise<void> {
     try {
       if (isReadPending) await readFile();
       if (isRemovalPending) await removeFiles();
       if (value !== savedValue) await writeFile();
-      return true;
     } catch {
-      return false;
+      // The app shows no storage error: the state stays in memory.
     }
   }
 
-  function synchronize(): Promise<boolean> {
+  function synchronize(): Promise<void> {
     lastSynchronization = lastSynchronization.then(runPendingSteps);
     return lastSynchronization;
   }

@@ -35,11 +35,15 @@ const FORMATS: { [K in keyof RecordValues]: RecordFormat<RecordValues[K]> } = {
   }),
 };
 
-async function synchronizeRecords(records: Records): Promise<void> {
+/**
+ * Runs every store's outstanding reads, writes and removals. Never rejects: a record whose file is
+ * unreadable or invalid keeps its default value.
+ */
+export async function synchronizeRecords(records: Records): Promise<void> {
   await Promise.all(Object.values(records).map((store) => store.synchronize()));
 }
 
-/** Creates the stores with their default values. Call `loadRecords` to read the files. */
+/** Creates the stores with their default values. Call `synchronizeRecords` to read the files. */
 export function createRecords(storage: StorageService): Records {
   // A change to any record also retries the failed reads, writes and removals of the others.
   const handleUpdate = () => void synchronizeRecords(records);
@@ -52,11 +56,6 @@ export function createRecords(storage: StorageService): Records {
     briefing: createRecordStore(storage, FORMATS.briefing, handleUpdate),
   };
   return records;
-}
-
-/** Never rejects: a record whose file is unreadable or invalid keeps its default value. */
-export function loadRecords(records: Records): Promise<void> {
-  return synchronizeRecords(records);
 }
 
 /**

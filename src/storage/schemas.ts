@@ -13,7 +13,7 @@ import type {
 
 export type Schema<T> = z.ZodType<T, z.ZodTypeDef, unknown>;
 
-// Ids are not checked against the content: an id that this release lacks must survive a save.
+// Toast, question and role ids are not checked: an id that this release lacks must survive a save.
 const idSchema = z.string().min(1);
 const timestampSchema = z.number().finite();
 const countSchema = z.number().int().nonnegative();

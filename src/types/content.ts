@@ -182,6 +182,7 @@ export type EntryKind =
   | 'toast'
   | 'scene'
   | 'game'
+  | 'playable'
   | 'decline'
   | 'waiter'
   | 'situation'

@@ -7,15 +7,12 @@ import { CONTENT_SCHEMAS } from './contentSchemas';
 
 const LANGUAGES = ['zh', 'en'] as const;
 /** String fields whose values are equal in both languages. Numbers and booleans always are. */
-const SHARED_FIELDS = 'id kind glyph badge side category group topic layout seat toastIds'.split(
-  ' ',
-);
+const SHARED_FIELDS = 'id kind glyph badge side category group topic layout seat'.split(' ');
 
 /** Returns `entries` with the translated text blanked and the keywords left out. */
 function getStructure(entries: unknown) {
   return JSON.parse(JSON.stringify(entries), (key, value) => {
     if (key === 'keywords') return undefined;
-    if (key === 'toastIds') return value.join();
     const isTranslated = typeof value === 'string' && !SHARED_FIELDS.includes(key);
     return isTranslated && !/^t\d{3}$/.test(value) ? '' : value;
   });
@@ -46,13 +43,13 @@ it('lists the seat roles in the order of the eight-seat layout', () => {
 });
 
 it('writes 三陪 only as 三陪位, outside the badge and the keywords', () => {
-  const offences = Object.keys(CONTENT_SCHEMAS).flatMap((name) => {
+  const violations = Object.keys(CONTENT_SCHEMAS).flatMap((name) => {
     const json = JSON.stringify(getCollection(name, 'zh'), (key, value) =>
       key === 'badge' || key === 'keywords' ? undefined : value,
     );
     return json.match(/三陪(?!位).{0,8}/g) ?? [];
   });
-  expect(offences).toEqual([]);
+  expect(violations).toEqual([]);
 });
 
 it.each(['do', 'avoid'])('gives every act at least two "%s" items', (kind) => {
@@ -95,6 +92,15 @@ describe.each(LANGUAGES)('the questions in %s', (language) => {
       countWhere(options, (option) => option.length >= options[answerIndex].length) === 1;
     expect(countWhere(questions, hasLongestAnswer) / 83).toBeLessThanOrEqual(0.35);
   });
+
+  it.each(['seating', 'flow', 'manners', 'fish', 'occasions', 'regions', 'health'])(
+    'number at least eight on "%s"',
+    (topic) => {
+      expect(countWhere(questions, (question) => question.topic === topic)).toBeGreaterThanOrEqual(
+        8,
+      );
+    },
+  );
 
   it('have four different options', () => {
     expect(questions.filter(({ options }) => new Set(options).size < 4)).toEqual([]);

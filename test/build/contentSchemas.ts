@@ -4,23 +4,23 @@ import { z } from 'zod';
 import { CATEGORY_IDS } from '@/domain/toasts';
 
 const text = z.string().regex(/^\S(.*\S)?$/s);
-const texts = (min: number) => z.array(text).min(min);
-const object = <Shape extends z.ZodRawShape>(shape: Shape) => z.object(shape).strict();
+const createTextListSchema = (min: number) => z.array(text).min(min);
+const createObjectSchema = <Shape extends z.ZodRawShape>(shape: Shape) => z.object(shape).strict();
 
-const entry = object({ id: text, keywords: texts(1) });
+const entry = createObjectSchema({ id: text, keywords: createTextListSchema(1) });
 const illustratedEntry = entry.extend({ glyph: z.string().length(1) });
 const sceneId = z.enum(['business', 'family', 'friends', 'wedding', 'teacher', 'reunion']);
 
-const briefingRole = object({
+const briefingRole = createObjectSchema({
   id: text,
   name: text,
   seat: z
     .enum(['chief-host', 'deputy-host', 'chief-guest', 'other-guest', 'junior', 'honour'])
     .nullable(),
   seatAdvice: text,
-  moments: z.array(object({ when: text, text, drinkingText: text.optional() })),
-  toastIds: texts(3).max(3),
-  avoid: texts(3).max(3),
+  moments: z.array(createObjectSchema({ when: text, text, drinkingText: text.optional() })),
+  toastIds: createTextListSchema(3).max(3),
+  avoid: createTextListSchema(3).max(3),
   teaLine: text,
 });
 
@@ -33,8 +33,8 @@ export const CONTENT_SCHEMAS = {
       badge: text,
       role: text,
       position: text,
-      duties: texts(1),
-      taboos: texts(1),
+      duties: createTextListSchema(1),
+      taboos: createTextListSchema(1),
     })
     .array()
     .length(8),
@@ -42,8 +42,8 @@ export const CONTENT_SCHEMAS = {
     .extend({
       city: text,
       note: text,
-      customs: texts(1),
-      dishes: object({ name: text, description: text }).array().min(1),
+      customs: createTextListSchema(1),
+      dishes: createObjectSchema({ name: text, description: text }).array().min(1),
       tip: text,
     })
     .array()
@@ -53,7 +53,7 @@ export const CONTENT_SCHEMAS = {
       order: z.number(),
       title: text,
       summary: text,
-      items: object({ kind: z.enum(['do', 'avoid']), text }).array(),
+      items: createObjectSchema({ kind: z.enum(['do', 'avoid']), text }).array(),
     })
     .array()
     .length(8),
@@ -70,28 +70,34 @@ export const CONTENT_SCHEMAS = {
       name: text,
       summary: text,
       seating: text,
-      drinking: texts(1),
-      comparison: object({ topSeat: text, drinking: text }),
+      drinking: createTextListSchema(1),
+      comparison: createObjectSchema({ topSeat: text, drinking: text }),
     })
     .array()
     .length(6),
   gameRules: illustratedEntry
-    .extend({ name: text, summary: text, players: text, rules: text, example: texts(1).max(8) })
+    .extend({
+      name: text,
+      summary: text,
+      players: text,
+      rules: text,
+      example: createTextListSchema(1).max(8),
+    })
     .array()
     .length(8),
-  questions: object({
+  questions: createObjectSchema({
     id: text,
     topic: z.enum(['seating', 'flow', 'manners', 'fish', 'occasions', 'regions', 'health']),
     isScenario: z.boolean(),
     stem: text,
-    options: texts(4).max(4),
+    options: createTextListSchema(4).max(4),
     answerIndex: z.number().int().min(0).max(3),
     explanation: text,
-    source: object({ kind: text, id: text }),
+    source: createObjectSchema({ kind: text, id: text }),
   })
     .array()
     .length(83),
-  briefings: object({
+  briefings: createObjectSchema({
     id: sceneId,
     layout: z.enum(['ranked', 'open']),
     isAlcoholFree: z.boolean(),
@@ -101,7 +107,7 @@ export const CONTENT_SCHEMAS = {
     .array()
     .length(6),
   declines: illustratedEntry
-    .extend({ reason: text, lines: texts(3).max(3), tip: text })
+    .extend({ reason: text, lines: createTextListSchema(3).max(3), tip: text })
     .array()
     .length(7),
   waiterCards: illustratedEntry.extend({ title: text, line: text, tip: text }).array().length(5),
@@ -116,6 +122,10 @@ export const CONTENT_SCHEMAS = {
     .min(24),
   glossary: entry.extend({ term: text, meaning: text }).array().min(40),
   safety: entry
-    .extend({ kind: z.enum(['sign', 'do', 'avoid', 'fact']), title: text, items: texts(1) })
+    .extend({
+      kind: z.enum(['sign', 'do', 'avoid', 'fact']),
+      title: text,
+      items: createTextListSchema(1),
+    })
     .array(),
 };

@@ -24,16 +24,25 @@ function getPlaceholders(messages: object) {
   return Object.fromEntries(entries);
 }
 
-/** Returns a pattern for each dotted string in the source. A `${…}` stands for one key segment. */
-function getKeyPatterns(): RegExp[] {
-  const source = listSourceFiles()
-    .map((filePath) => readFileSync(filePath, 'utf8'))
-    .join('\n');
-  const literals = source
-    .replace(/\$\{[^{}`']*\}/g, '*')
-    .match(/(?<=['`])[\w*]+(\.[\w*]+)+(?=['`])/g);
-  return literals.map(
-    (literal) => new RegExp(`^${literal.replaceAll('.', '\\.').replaceAll('*', '\\w+')}$`),
+const source = listSourceFiles()
+  .map((filePath) => readFileSync(filePath, 'utf8'))
+  .join('\n');
+
+/** The dotted strings in the source, as segments. `*` stands for a `${…}`. */
+const keyTemplates = source
+  .replace(/\$\{[^{}`']*\}/g, '*')
+  .match(/(?<=['`])[\w*]+(\.[\w*]+)+(?=['`])/g)
+  .map((template) => template.split('.'));
+
+/** A `*` matches a segment that the source holds as a string. */
+function isUsed(key: string): boolean {
+  const segments = key.split('.');
+  const matchesSegment = (pattern: string, index: number) => {
+    const value = new RegExp(`^${pattern.replace('*', '(\\w+)')}$`).exec(segments[index]);
+    return value !== null && (!value[1] || new RegExp(`'${value[1]}'`).test(source));
+  };
+  return keyTemplates.some(
+    (template) => template.length === segments.length && template.every(matchesSegment),
   );
 }
 
@@ -42,7 +51,6 @@ it('has the same keys and placeholders in both languages', () => {
 });
 
 it('has no key that the source does not use', () => {
-  const patterns = getKeyPatterns();
   const keys = flattenMessages(en).map(([key]) => key);
-  expect(keys.filter((key) => !patterns.some((pattern) => pattern.test(key)))).toEqual([]);
+  expect(keys.filter((key) => !isUsed(key))).toEqual([]);
 });

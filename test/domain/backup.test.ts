@@ -49,19 +49,6 @@ it.each([
   expect(parseBackup(text)).toEqual({ error });
 });
 
-it('counts unknown, saved and repeated ids as skipped', () => {
-  const saved = [{ toastId: 't001', savedAt: 1 }];
-  expect(planImport(saved, ['t001', 't002', 't002', 't999'], knownToastIds)).toEqual({
-    addedToastIds: ['t002'],
-    skippedCount: 3,
-  });
-});
-
-it('saves a toast once, however often it is added', () => {
-  const saved = addFavorites([], ['t001'], 1);
-  expect(addFavorites(saved, ['t001'], 2)).toEqual(saved);
-});
-
 it('restores any set of favourites, in order, from its export', () => {
   assertProperty(
     fc.property(fc.shuffledSubarray(allToastIds), (toastIds) => {

@@ -61,7 +61,7 @@ it('keeps the last twenty results', () => {
   expect(results.map(({ at }) => at)).toEqual(times.slice(1));
 });
 
-it('counts a repeated mistake and keeps the later answer', () => {
+it('merges a repeated mistake into one entry', () => {
   const first = { questionId: 'q001', chosenIndex: 0, wrongCount: 1, lastAt: 1 };
   const second = { questionId: 'q001', chosenIndex: 2, wrongCount: 1, lastAt: 2 };
   expect(addMistake([first], second)).toEqual([{ ...second, wrongCount: 2 }]);

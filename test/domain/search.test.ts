@@ -32,6 +32,10 @@ describe('matching', () => {
     ['tone marks in the text', 'dài jiǔ', 'dai jiu'],
     ['tone marks in the query', 'dai jiu', 'dài jiǔ'],
     ['a zero-width space', '安康', '安\u200b康'],
+    ['a question mark', '带酒', '带酒？'],
+    ['quotes around a word', '带酒', '“带酒”'],
+    ['quotes around several words', 'chief guest', '"chief guest"'],
+    ['a comma between terms', '长辈过生日', '生日，长辈'],
     ['the order of terms', 'health and joy', 'joy health'],
   ])('ignores %s', (_difference, text, query) => {
     expect(isFound(text, query)).toBe(true);

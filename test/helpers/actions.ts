@@ -2,7 +2,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { getCollection } from '@/content/collections';
-import { BOUNCE_INTERVAL_MS } from '@/hooks/useBounceFilter';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/useTapThrottle';
 
 import { advanceTime, tap } from './app';
 
@@ -54,7 +54,7 @@ export async function finishQuiz(score: number) {
 /** Taps a game's buttons, far enough apart not to count as a double tap. */
 export async function tapInGame(...labels: string[]) {
   for (const label of labels) {
-    await advanceTime(BOUNCE_INTERVAL_MS);
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
     await tap(label);
   }
 }

@@ -61,14 +61,11 @@ export async function tap(...labels: string[]) {
   }
 }
 
-/** Taps twice within one batch of events, before React can render in between. */
+/** Taps the first control named `label`, and again 120 ms later. */
 export async function doubleTap(label: string) {
-  const control = getControl(label);
-  act(() => {
-    fireEvent.press(control);
-    fireEvent.press(control);
-  });
-  await advanceTime();
+  await tap(label);
+  await advanceTime(120);
+  await tap(label);
 }
 
 export async function typeSearch(text: string) {

@@ -1,5 +1,5 @@
 /** Render counts in whole-screen scenarios. Run by Reassure, which also records their durations. */
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { measureRenders } from 'reassure';
@@ -40,6 +40,9 @@ it('commits nothing while the fish is dragged within one seat', async () => {
   const moves = [0, 200, 400, 600].map((x) => ({ state: State.ACTIVE, x, y: -5000 }));
   const dragFish = async () => {
     act(() => fireGestureHandler(getByGestureTestId('fish-pan'), moves));
+    // The snap back to the seat has not finished, which shows that the drag turned the fish.
+    await advanceTime(20);
+    expect(screen.getByTestId('fish')).not.toHaveAnimatedStyle({ transform: [{ rotate: '0deg' }] });
     await advanceTime(500);
   };
   expect(await countAddedCommits(['Fish Orientation'], dragFish)).toBe(0);

@@ -46,6 +46,8 @@ it('gives a reader who is not drinking the line for the host', async () => {
 
 it('leaves that line out for a reader who is drinking', async () => {
   await showBriefing('Drinking a little');
+
+  expect(screen.getByText('Three toasts')).toBeOnTheScreen();
   expect(screen.queryByText(junior.teaLine)).not.toBeOnTheScreen();
 });
 

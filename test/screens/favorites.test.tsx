@@ -37,6 +37,12 @@ describe('the list', () => {
     expect(getListedToastIds()).toEqual(['t003', 't002', 't001']);
   });
 
+  it('removes one toast on a double tap', async () => {
+    await openFavorites('t001', 't002');
+    await doubleTap('Remove from favourites');
+    expect(getListedToastIds()).toEqual(['t001']);
+  });
+
   it('hides and keeps a stored id that the content lacks', async () => {
     const services = await openFavorites('t999', 't001');
     await tapOnToast('t001', 'Remove from favourites');
@@ -100,11 +106,40 @@ describe('import', () => {
     expect(screen.getByText(/cut short or damaged/)).toBeOnTheScreen();
   });
 
-  it('reports an empty clipboard, and on iOS mentions the paste prompt', async () => {
+  it('reports an empty clipboard', async () => {
     await openFavorites();
     await tap('Import from clipboard');
-
     expect(screen.getByText('Clipboard is empty')).toBeOnTheScreen();
-    expect(screen.queryByText(/Allow Paste/) !== null).toBe(Platform.OS === 'ios');
+  });
+
+  if (Platform.OS === 'ios') {
+    it('mentions the paste prompt when the clipboard reads as empty', async () => {
+      await openFavorites();
+      await tap('Import from clipboard');
+      expect(screen.getByText(/Allow Paste/)).toBeOnTheScreen();
+    });
+  }
+
+  it('keeps its report on a double tap', async () => {
+    const { clipboard } = await openFavorites();
+    clipboard.text = SAMPLE_BACKUP;
+    await doubleTap('Import from clipboard');
+    expect(screen.getByText('2 added, 0 skipped')).toBeOnTheScreen();
+  });
+
+  it('drops its report when a toast is removed', async () => {
+    const { clipboard } = await openFavorites();
+    clipboard.text = SAMPLE_BACKUP;
+    await tap('Import from clipboard', 'Remove from favourites');
+    expect(screen.getByText(/^1 toast saved/)).toBeOnTheScreen();
+  });
+
+  it('keeps the order of imported toasts across a removal and its Undo', async () => {
+    const { clipboard } = await openFavorites();
+    clipboard.text = SAMPLE_BACKUP;
+    await tap('Import from clipboard');
+    await tapOnToast('t047', 'Remove from favourites');
+    await tap('Undo');
+    expect(getListedToastIds()).toEqual(['t012', 't047']);
   });
 });

@@ -58,9 +58,9 @@ it('hands 120 to the phone app', async () => {
   expect(dialer.phoneNumbers).toEqual(['120']);
 });
 
-it('says so when the device cannot call', async () => {
+it('says so when the call is not placed', async () => {
   const { dialer } = await launchApp();
   dialer.openDialer = () => Promise.reject(new Error('No phone app'));
   await tap('Help', 'Someone has drunk too much', 'Call 120');
-  expect(screen.getByText(/Dial 120 on a phone/)).toBeOnTheScreen();
+  expect(screen.getByText(/dial 120 on a phone/)).toBeOnTheScreen();
 });

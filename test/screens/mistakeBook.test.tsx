@@ -54,14 +54,35 @@ it('clears the entries when "Clear all" is confirmed', async () => {
   expect(readRecord(services, 'mistakes')).toEqual([]);
 });
 
-it('keeps the entry and records no result after a right answer in practice', async () => {
-  const services = await openMistakeBook();
-  await tap('Practise these');
-  await answerQuestion(true);
-  await tap('Finish practice');
+describe('after a right answer in practice', () => {
+  async function finishPractice() {
+    const services = await openMistakeBook();
+    await tap('Practise these');
+    await answerQuestion(true);
+    await tap('Finish practice');
+    return services;
+  }
 
-  expect(readRecord(services, 'mistakes')).toEqual([mistake]);
-  expect(readRecord(services, 'quiz-results')).toBeNull();
+  it('keeps the entry', async () => {
+    expect(readRecord(await finishPractice(), 'mistakes')).toEqual([mistake]);
+  });
+
+  it('records no quiz result', async () => {
+    expect(readRecord(await finishPractice(), 'quiz-results')).toBeNull();
+  });
+
+  it('reports the score', async () => {
+    await finishPractice();
+    expect(screen.getByText('Practice done: 1 of 1 right')).toBeOnTheScreen();
+  });
+});
+
+it('withdraws Undo when the screen is left', async () => {
+  await openMistakeBook();
+  await tap('Remove from Mistake Book', 'Back');
+
+  expect(screen.getByText('Three ranks')).toBeOnTheScreen();
+  expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
 });
 
 it('counts another miss in practice', async () => {

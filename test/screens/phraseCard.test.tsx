@@ -16,6 +16,8 @@ it('shows the Chinese, its pinyin and the meaning in English', async () => {
 it('shows no pinyin in Chinese', async () => {
   await launchApp({ settings: { language: 'zh' } });
   await tap('祝酒词库', '提词卡');
+
+  expect(screen.getByText('朋')).toBeOnTheScreen();
   expect(screen.queryByText('péng')).not.toBeOnTheScreen();
 });
 

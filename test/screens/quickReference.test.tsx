@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 
 import { layOutShareCard } from '../helpers/actions';
-import { doubleTap, getControl, launchApp, tap } from '../helpers/app';
+import { doubleTap, launchApp, tap } from '../helpers/app';
 
 it.each([
   ['capture', 'captureImage'],
@@ -25,13 +25,14 @@ it('shares once on a double tap', async () => {
   expect(services.imageSharing.sharedUris).toHaveLength(1);
 });
 
-it('returns to its first state when the sheet closes, which a cancel also does', async () => {
+it('can share again after the sheet is closed or cancelled', async () => {
   const services = await launchApp();
   await tap('Quick Reference', 'Make share image');
   await layOutShareCard();
+  await tap('Make share image');
+  await layOutShareCard();
 
-  expect(getControl('Make share image')).toBeEnabled();
-  expect(services.screenReader.announcements).toEqual([]);
+  expect(services.imageSharing.sharedUris).toHaveLength(2);
 });
 
 it('lays the card out at one device pixel per image pixel', async () => {

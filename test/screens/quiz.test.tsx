@@ -46,13 +46,21 @@ it('answers once on a double tap', async () => {
   expect(readRecord(services, 'mistakes')).toMatchObject([{ wrongCount: 1 }]);
 });
 
-it('keeps the mistakes and records no result when left midway', async () => {
-  const services = await startQuiz();
-  await answerQuestion(false);
-  await tap('Next question', 'Close');
+describe('when left midway', () => {
+  async function leaveAfterMistake() {
+    const services = await startQuiz();
+    await answerQuestion(false);
+    await tap('Next question', 'Close');
+    return services;
+  }
 
-  expect(readRecord(services, 'mistakes')).toHaveLength(1);
-  expect(readRecord(services, 'quiz-results')).toBeNull();
+  it('keeps the mistakes made', async () => {
+    expect(readRecord(await leaveAfterMistake(), 'mistakes')).toHaveLength(1);
+  });
+
+  it('records no result', async () => {
+    expect(readRecord(await leaveAfterMistake(), 'quiz-results')).toBeNull();
+  });
 });
 
 it('records one result for a finished quiz', async () => {

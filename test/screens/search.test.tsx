@@ -6,7 +6,7 @@ import { NO_MATCH_DELAY_MS } from '@/hooks/useSearchTerms';
 import { getHighlights } from '../helpers/actions';
 import { advanceTime, getControl, launchApp, tap, typeSearch } from '../helpers/app';
 
-async function search(query: string) {
+async function searchEntries(query: string) {
   await launchApp();
   await tap('Search the handbook');
   await typeSearch(query);
@@ -19,45 +19,55 @@ it('opens from the Help tab', async () => {
 });
 
 it('groups results under their kind', async () => {
-  await search('Qingdao');
+  await searchEntries('Qingdao');
   expect(screen.getByRole('heading', { name: 'Cities' })).toBeOnTheScreen();
 });
 
 it('highlights the match', async () => {
-  await search('QINGDAO');
+  await searchEntries('QINGDAO');
   expect(getHighlights()).toContain('Qingdao');
 });
 
 it("opens a seat's panel", async () => {
-  await search('fourth host');
+  await searchEntries('fourth host');
   await tap('Fourth host');
   expect(screen.getByText(getEntry('seatRoles', 'en', 'fourth-host').duties[0])).toBeOnTheScreen();
 });
 
 it('opens an act', async () => {
   const { title } = getEntry('acts', 'en', 'individual-toasts');
-  await search(title);
+  await searchEntries(title);
   await tap(`${title}, `);
   expect(getControl(title)).toBeSelected();
 });
 
 it('opens a city', async () => {
-  await search('Weihai');
+  await searchEntries('Weihai');
   await tap('Weihai');
   expect(screen.getByText(getEntry('regions', 'en', 'weihai').tip)).toBeOnTheScreen();
 });
 
 it("opens a fish part on that part's tab", async () => {
-  await search('plain sailing');
+  await searchEntries('plain sailing');
   await tap('May it be plain sailing');
   expect(getControl('Parts and sayings')).toBeChecked();
 });
 
-it('offers a topic after "Nothing found", and searches for it', async () => {
-  await search('pizza');
+it('shows "Nothing found" when nothing matches', async () => {
+  await searchEntries('pizza');
   await advanceTime(NO_MATCH_DELAY_MS);
   expect(screen.getByText('Nothing found')).toBeOnTheScreen();
+});
 
+it('searches for a suggested topic', async () => {
+  await searchEntries('pizza');
+  await advanceTime(NO_MATCH_DELAY_MS);
   await tap('allergy');
   expect(getControl('Shellfish allergy')).toBeOnTheScreen();
+});
+
+it('opens a playable game', async () => {
+  await searchEntries('dice');
+  await tap('Dice');
+  expect(getControl('Roll')).toBeOnTheScreen();
 });

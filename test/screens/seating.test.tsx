@@ -46,12 +46,16 @@ it('keeps the panel after a short swipe', async () => {
   expect(queryPanelTitle('Chief host')).toBeOnTheScreen();
 });
 
-it("closes the panel on Android's back, and leaves the next press to the navigator", async () => {
+it("closes the panel on Android's back", async () => {
   const { backButton } = await launchApp();
   await tap('Seating', 'Chief host');
   act(() => void backButton.press());
-
   expect(queryPanelTitle('Chief host')).not.toBeOnTheScreen();
+});
+
+it("leaves Android's back to the navigator once the panel is closed", async () => {
+  const { backButton } = await launchApp();
+  await tap('Seating', 'Chief host', 'Close');
   expect(backButton.press()).toBe(false);
 });
 

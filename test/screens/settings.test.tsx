@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
 
 import { NIGHT_COLORS } from '@/styles/tokens';
@@ -33,6 +33,13 @@ it('leaves only the settings after a confirmed reset', async () => {
   const services = await launchApp({ favorites, 'game-record': gameRecord });
   await tap('Settings', 'Reset records', 'Reset');
   expect([...services.storage.files.keys()]).toEqual(['settings']);
+});
+
+it("closes the confirmation on Android's back", async () => {
+  await launchApp({ favorites });
+  await tap('Settings', 'Reset records');
+  fireEvent(screen.getByText('Reset all records?'), 'requestClose');
+  expect(screen.queryByText('Reset all records?')).not.toBeOnTheScreen();
 });
 
 it('says so when a reset cannot erase a file', async () => {

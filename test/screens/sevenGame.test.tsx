@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 
+import { RESTART_DELAY_MS } from '@/hooks/useSevenGame';
+
 import { tapInGame } from '../helpers/actions';
 import { advanceTime, getControl, launchApp, readRecord, tap } from '../helpers/app';
 
@@ -56,7 +58,9 @@ it('does not mark a run that only equals the best', async () => {
 
 it('starts the next run from a streak of 0', async () => {
   await startRun();
-  await tapInGame('Say', 'Pass', 'Play again');
+  await tapInGame('Say', 'Pass');
+  await advanceTime(RESTART_DELAY_MS);
+  await tap('Play again');
   expect(screen.getByLabelText('Current streak 0')).toBeOnTheScreen();
 });
 
@@ -96,10 +100,19 @@ it('resumes the run after a long phone call', async () => {
   expect(screen.getByLabelText('Current streak 3')).toBeOnTheScreen();
 });
 
-it("pauses on Android's blur event", async () => {
+if (Platform.OS === 'android') {
+  it('pauses under the notification shade', async () => {
+    await startRun();
+    emitAppState('blur');
+    expect(screen.getByText('Paused')).toBeOnTheScreen();
+  });
+}
+
+it('keeps the outcome when a late answer lands on "Play again"', async () => {
   await startRun();
-  emitAppState('blur');
-  expect(screen.queryByText('Paused') !== null).toBe(Platform.OS === 'android');
+  await advanceTime(3100);
+  await tap('Play again');
+  expect(screen.getByText(/^Time ran out/)).toBeOnTheScreen();
 });
 
 it('has no time limit with a screen reader on', async () => {

@@ -42,11 +42,11 @@ describe('search', () => {
     expect(screen.getByText('No toast found')).toBeOnTheScreen();
   });
 
-  it('shows no empty state while pinyin is still being typed', async () => {
+  it('keeps the results while pinyin is still being typed', async () => {
     await openLibrary('zh');
     await typeSearch('an k');
     await advanceTime(NO_MATCH_DELAY_MS - 1);
-    expect(screen.queryByText('没有找到祝酒词')).not.toBeOnTheScreen();
+    expect(screen.getByText('共 60 条')).toBeOnTheScreen();
   });
 
   it('leaves the field uncontrolled and unlimited, for pinyin keyboards', async () => {
@@ -64,6 +64,14 @@ describe('search', () => {
     await tap('Clear filter');
 
     expect(screen.getByText('60 toasts')).toBeOnTheScreen();
+  });
+
+  it("finds a category's toasts by its name", async () => {
+    await openLibrary('zh');
+    await typeSearch('送别');
+    expect(getListedToastIds().map((id) => getEntry('toasts', 'zh', id).category)).toContain(
+      'farewell',
+    );
   });
 
   it('counts one result in Chinese', async () => {

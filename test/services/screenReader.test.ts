@@ -33,7 +33,9 @@ it('reports nothing after unsubscribing', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-it('announces a message', () => {
+it('queues an announcement', () => {
   deviceScreenReader.announce('Copied');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Copied');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Copied', {
+    queue: true,
+  });
 });

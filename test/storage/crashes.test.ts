@@ -6,7 +6,7 @@ import {
   addFavorite,
   DEFAULT_VALUES,
   FIXTURE_VALUES,
-  launchApp,
+  loadStoredRecords,
   loadAfterRelaunch,
   NEW_FAVORITE,
   RECORD_TYPES,
@@ -58,7 +58,7 @@ function expectOldOrNewValues(
 
 function launchWithFixtures(): Promise<Records> {
   writeFixtureFiles();
-  return launchApp();
+  return loadStoredRecords();
 }
 
 /** Leaves the temporary file as the only copy of the favourites. */
@@ -72,7 +72,7 @@ async function failMoveAfterItsDelete(): Promise<Records> {
 
 describe('each record holds its old or its new value after a crash at any step of', () => {
   it('the first save', async () => {
-    const outcomes = await crashAtEveryStep(launchApp, addFavorite);
+    const outcomes = await crashAtEveryStep(loadStoredRecords, addFavorite);
     expectOldOrNewValues(outcomes, DEFAULT_VALUES, {
       ...DEFAULT_VALUES,
       favorites: [NEW_FAVORITE],
@@ -88,7 +88,7 @@ describe('each record holds its old or its new value after a crash at any step o
     const outcomes = await crashAtEveryStep(() => {
       writeFixtureFiles();
       disk.files.set('favorites.json', JSON.stringify([...FIXTURE_VALUES.favorites, null]));
-      return launchApp();
+      return loadStoredRecords();
     }, addFavorite);
     expectOldOrNewValues(outcomes, FIXTURE_VALUES, VALUES_AFTER_SAVE);
   });
@@ -107,7 +107,7 @@ describe('each record holds its old or its new value after a crash at any step o
   });
 
   it('the launch after a move that failed after its delete', async () => {
-    const outcomes = await crashAtEveryStep(failMoveAfterItsDelete, launchApp);
+    const outcomes = await crashAtEveryStep(failMoveAfterItsDelete, loadStoredRecords);
     expectOldOrNewValues(outcomes, VALUES_AFTER_SAVE, VALUES_AFTER_SAVE);
   });
 

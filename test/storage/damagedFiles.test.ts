@@ -5,7 +5,7 @@ import {
   FILE_NAMES,
   FIXTURE_VALUES,
   getValues,
-  launchApp,
+  loadStoredRecords,
   loadAfterRelaunch,
   NEW_FAVORITE,
   RECORD_TYPES,
@@ -30,7 +30,7 @@ describe.each(RECORD_TYPES)('a damaged %s file', (type) => {
   ])('starts only that type at its default when it is %s', async (_description, content) => {
     disk.files.set(FILE_NAMES[type], content);
     const expectedValues = { ...FIXTURE_VALUES, [type]: DEFAULT_VALUES[type] };
-    expect(getValues(await launchApp())).toEqual(expectedValues);
+    expect(getValues(await loadStoredRecords())).toEqual(expectedValues);
   });
 });
 
@@ -43,13 +43,13 @@ describe('an invalid list entry', () => {
     const validEntries = FIXTURE_VALUES[type];
     const invalidEntry = { ...validEntries[0], ...invalidFields };
     disk.files.set(FILE_NAMES[type], JSON.stringify([invalidEntry, ...validEntries]));
-    expect(getValues(await launchApp())[type]).toEqual(validEntries);
+    expect(getValues(await loadStoredRecords())[type]).toEqual(validEntries);
   });
 
   it('is kept in the damaged copy', async () => {
     const content = JSON.stringify([...FIXTURE_VALUES.favorites, null]);
     disk.files.set('favorites.json', content);
-    await addFavorite(await launchApp());
+    await addFavorite(await loadStoredRecords());
     expect(disk.files.get('favorites.damaged.json')).toBe(content);
   });
 });
@@ -62,23 +62,23 @@ describe('replacing a damaged file', () => {
   });
 
   it('does not happen before the record changes', async () => {
-    await launchApp();
+    await loadStoredRecords();
     expect(disk.files.get('favorites.json')).toBe(DAMAGED_CONTENT);
   });
 
   it('saves the new value', async () => {
-    await addFavorite(await launchApp());
+    await addFavorite(await loadStoredRecords());
     expect((await loadAfterRelaunch()).favorites).toEqual([NEW_FAVORITE]);
   });
 
   it('keeps the old content in a copy', async () => {
-    await addFavorite(await launchApp());
+    await addFavorite(await loadStoredRecords());
     expect(disk.files.get('favorites.damaged.json')).toBe(DAMAGED_CONTENT);
   });
 
   it('does not happen while the copy cannot be written', async () => {
     disk.shouldFail = (_operation, fileName) => fileName.startsWith('favorites.damaged');
-    await addFavorite(await launchApp());
+    await addFavorite(await loadStoredRecords());
     expect(disk.files.get('favorites.json')).toBe(DAMAGED_CONTENT);
   });
 });

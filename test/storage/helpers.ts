@@ -1,5 +1,5 @@
 import { createFileStorage } from '@/services/storage';
-import { createRecords, loadRecords, type Records } from '@/storage/records';
+import { createRecords, synchronizeRecords, type Records } from '@/storage/records';
 import type { Favorite, RecordValues } from '@/types/records';
 
 import { clearFaults, disk } from '../fakes/fakeFileSystem';
@@ -42,9 +42,9 @@ export function writeFixtureFiles(): void {
 }
 
 /** Loads the records through the real storage service, with the injected faults in force. */
-export async function launchApp(): Promise<Records> {
+export async function loadStoredRecords(): Promise<Records> {
   const records = createRecords(createFileStorage());
-  await loadRecords(records);
+  await synchronizeRecords(records);
   return records;
 }
 
@@ -56,7 +56,7 @@ export function getValues(records: Records): RecordValues {
 /** Clears the injected faults and returns the values that a new process loads. */
 export async function loadAfterRelaunch(): Promise<RecordValues> {
   clearFaults();
-  return getValues(await launchApp());
+  return getValues(await loadStoredRecords());
 }
 
 /** Waits for the scheduled saves. They use only microtasks, and this triggers no retry. */

@@ -4,7 +4,7 @@ import {
   DEFAULT_VALUES,
   FIXTURE_VALUES,
   getValues,
-  launchApp,
+  loadStoredRecords,
   loadAfterRelaunch,
   NEW_FAVORITE,
   waitForSaves,
@@ -23,7 +23,7 @@ beforeEach(() => {
 
 describe('a full disk', () => {
   async function addFavoriteOnFullDisk() {
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     failOperation('write');
     await addFavorite(records);
     clearFaults();
@@ -56,7 +56,7 @@ describe('a full disk', () => {
 
 describe('a failed move', () => {
   it('does not restore a change that was then reverted', async () => {
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     const originalFavorites = records.favorites.getValue();
     failOperation('rename');
     await addFavorite(records);
@@ -71,30 +71,30 @@ describe('a failed read', () => {
   beforeEach(() => failOperation('read'));
 
   it('starts with the defaults', async () => {
-    expect(getValues(await launchApp())).toEqual(DEFAULT_VALUES);
+    expect(getValues(await loadStoredRecords())).toEqual(DEFAULT_VALUES);
   });
 
   it('keeps a change in memory', async () => {
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     await addFavorite(records);
     expect(records.favorites.getValue()).toEqual([NEW_FAVORITE]);
   });
 
   it('changes no file while the read still fails', async () => {
     const originalFiles = new Map(disk.files);
-    await addFavorite(await launchApp());
+    await addFavorite(await loadStoredRecords());
     expect(disk.files).toEqual(originalFiles);
   });
 
   it('saves the old records and the new change once the read succeeds', async () => {
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     clearFaults();
     await addFavorite(records);
     expect((await loadAfterRelaunch()).favorites).toEqual([...OLD_FAVORITES, NEW_FAVORITE]);
   });
 
   it('replays each change once, in order', async () => {
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     await addFavorite(records);
     clearFaults();
     await addFavorite(records, LATER_FAVORITE);
@@ -102,7 +102,7 @@ describe('a failed read', () => {
   });
 
   it('notifies subscribers of the recovered value', async () => {
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     const listener = jest.fn();
     records.mistakes.subscribe(listener);
     clearFaults();

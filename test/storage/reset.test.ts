@@ -1,5 +1,5 @@
 import { createFileStorage } from '@/services/storage';
-import { createRecords, loadRecords, resetRecords } from '@/storage/records';
+import { createRecords, synchronizeRecords, resetRecords } from '@/storage/records';
 
 import { clearFaults, disk, failOperation, resetDisk } from '../fakes/fakeFileSystem';
 import {
@@ -7,7 +7,7 @@ import {
   DEFAULT_VALUES,
   FIXTURE_VALUES,
   getValues,
-  launchApp,
+  loadStoredRecords,
   loadAfterRelaunch,
   NEW_FAVORITE,
   waitForSaves,
@@ -31,17 +31,17 @@ beforeEach(() => {
 
 describe('a reset', () => {
   it('clears everything but the settings in memory synchronously', async () => {
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     void resetRecords(records);
     expect(getValues(records)).toEqual(RESET_VALUES);
   });
 
   it('resolves to true', async () => {
-    expect(await resetRecords(await launchApp())).toBe(true);
+    expect(await resetRecords(await loadStoredRecords())).toBe(true);
   });
 
   it('leaves only the settings file, with no damaged copy or temporary file', async () => {
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     disk.files.set('favorites.damaged.json', '[{');
     disk.files.set('mistakes.json.tmp', '[]');
     await resetRecords(records);
@@ -50,7 +50,7 @@ describe('a reset', () => {
 
   it('does not copy a cleared damaged file aside at the next save', async () => {
     disk.files.set('favorites.json', '[{');
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     await resetRecords(records);
     await addFavorite(records);
     expect(disk.files.has('favorites.damaged.json')).toBe(false);
@@ -58,12 +58,12 @@ describe('a reset', () => {
 
   it('clears a file that could not be read', async () => {
     failOperation('read');
-    await resetRecords(await launchApp());
+    await resetRecords(await loadStoredRecords());
     expect(await loadAfterRelaunch()).toEqual(RESET_VALUES);
   });
 
   it('is not undone by the retry of a failed save', async () => {
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     failOperation('rename');
     await addFavorite(records);
     clearFaults();
@@ -74,7 +74,7 @@ describe('a reset', () => {
 
 describe.each(MICROTASK_COUNTS)('a reset %i microtasks after', (microtaskCount) => {
   it('a change is not undone by its save', async () => {
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     void addFavorite(records);
     await waitForMicrotasks(microtaskCount);
     await resetRecords(records);
@@ -83,7 +83,7 @@ describe.each(MICROTASK_COUNTS)('a reset %i microtasks after', (microtaskCount) 
 
   it('a load is not undone by its read', async () => {
     const records = createRecords(createFileStorage());
-    void loadRecords(records);
+    void synchronizeRecords(records);
     await waitForMicrotasks(microtaskCount);
     await resetRecords(records);
     expect(records.favorites.getValue()).toEqual([]);
@@ -91,7 +91,7 @@ describe.each(MICROTASK_COUNTS)('a reset %i microtasks after', (microtaskCount) 
 
   it('a change to a damaged file keeps the change that follows the reset', async () => {
     disk.files.set('favorites.json', '[{');
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     void addFavorite(records, { toastId: 't002', savedAt: 2 });
     await waitForMicrotasks(microtaskCount);
     void resetRecords(records);
@@ -104,17 +104,17 @@ describe('a reset that cannot delete a file', () => {
   beforeEach(() => failOperation('delete'));
 
   it('resolves to false', async () => {
-    expect(await resetRecords(await launchApp())).toBe(false);
+    expect(await resetRecords(await loadStoredRecords())).toBe(false);
   });
 
   it('still clears the memory', async () => {
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     await resetRecords(records);
     expect(getValues(records)).toEqual(RESET_VALUES);
   });
 
   it('is retried at the next change to any record', async () => {
-    const records = await launchApp();
+    const records = await loadStoredRecords();
     await resetRecords(records);
     clearFaults();
     records.settings.update((settings) => ({ ...settings }));

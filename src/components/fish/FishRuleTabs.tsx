@@ -1,7 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScrollTarget } from '@/components/ui/ScrollBody';
+import { ScrollTarget } from '@/components/ui/ScrollTarget';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCollection } from '@/hooks/useContent';
 
@@ -9,9 +9,10 @@ import { FishRuleCard } from './FishRuleCard';
 
 const RULE_KINDS = ['custom', 'part'] as const;
 
-export function FishRuleTabs({ targetRuleId }: { targetRuleId?: string }) {
+export function FishRuleTabs({ initialRuleId }: { initialRuleId?: string }) {
   const { t } = useTranslation();
   const rules = useCollection('fishRules');
+  const [targetRuleId, setTargetRuleId] = useState(initialRuleId);
   const [kind, setKind] = useState(rules.find(({ id }) => id === targetRuleId)?.kind ?? 'custom');
   const listedKind = useDeferredValue(kind);
 
@@ -20,7 +21,10 @@ export function FishRuleTabs({ targetRuleId }: { targetRuleId?: string }) {
       <SegmentedControl
         options={RULE_KINDS.map((value) => ({ value, label: t(`fish.tabs.${value}`) }))}
         selectedValue={kind}
-        onSelect={setKind}
+        onSelect={(nextKind) => {
+          setKind(nextKind);
+          setTargetRuleId(undefined);
+        }}
       />
       {rules
         .filter((rule) => rule.kind === listedKind)

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,14 +8,13 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/contexts/ServicesContext';
 import { getTailSeatIndex, HEAD_CUP_COUNT, TAIL_CUP_COUNT } from '@/domain/fish';
-import { getSeatLayout, SEAT_COUNT } from '@/domain/seating';
+import { SEAT_COUNT, STANDARD_SEATS } from '@/domain/seating';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCollection } from '@/hooks/useContent';
 
 import { FishPlatter } from './FishPlatter';
 
-const SEATS = getSeatLayout(SEAT_COUNT);
-const PLATTER_SHARE = 0.86;
+const PLATTER_RATIO = 0.86;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The table with the rotatable fish, and the live caption. */
@@ -25,7 +24,7 @@ export function FishTable() {
   const seatRoles = useCollection('seatRoles');
   const [headSeatIndex, setHeadSeatIndex] = useState(0);
   const tailSeatIndex = getTailSeatIndex(headSeatIndex);
-  const isAtChiefGuest = SEATS[headSeatIndex] === 'chief-guest';
+  const isAtChiefGuest = STANDARD_SEATS[headSeatIndex] === 'chief-guest';
   const caption = t('fish.caption', {
     head: seatRoles[headSeatIndex]?.role,
     headCups: HEAD_CUP_COUNT,
@@ -34,17 +33,24 @@ export function FishTable() {
   });
   useAnnouncement(`${caption} ${t('fish.teaReminder')}`);
 
-  function pointHeadAt(seatIndex: number) {
-    if (seatIndex === headSeatIndex) return;
-    haptics.playTick();
-    setHeadSeatIndex(seatIndex);
-  }
+  // A drag can report several seats between two renders, so the comparison uses a ref.
+  const reportedSeatIndex = useRef(headSeatIndex);
+  const pointHeadAt = useCallback(
+    (seatIndex: number) => {
+      if (seatIndex === reportedSeatIndex.current) return;
+      reportedSeatIndex.current = seatIndex;
+      haptics.playTick();
+      setHeadSeatIndex(seatIndex);
+    },
+    [haptics],
+  );
 
   function renderPlatter(tableSize: number) {
     return (
       <View
         accessible
-        role="slider"
+        // `role="slider"` gives VoiceOver no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={t('fish.platter')}
         aria-valuetext={caption}
         accessibilityActions={ADJUST_ACTIONS}
@@ -54,7 +60,7 @@ export function FishTable() {
         }}
       >
         <FishPlatter
-          size={tableSize * PLATTER_SHARE}
+          size={tableSize * PLATTER_RATIO}
           headSeatIndex={headSeatIndex}
           onHeadChange={pointHeadAt}
         />
@@ -65,7 +71,7 @@ export function FishTable() {
   return (
     <>
       <RoundTable
-        seats={SEATS}
+        seats={STANDARD_SEATS}
         marks={[
           { seatIndex: headSeatIndex, tag: t('fish.headTag', { cups: HEAD_CUP_COUNT }) },
           { seatIndex: tailSeatIndex, tag: t('fish.tailTag', { cups: TAIL_CUP_COUNT }) },

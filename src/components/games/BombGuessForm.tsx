@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { useServices } from '@/contexts/ServicesContext';
 import { parseGuess, type BombGame } from '@/domain/numberBomb';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
+import { useTapThrottle } from '@/hooks/useTapThrottle';
 import { RADIUS, SPACING } from '@/styles/tokens';
 
 interface BombGuessFormProps {
@@ -20,6 +21,7 @@ export function BombGuessForm({ game, onGuess }: BombGuessFormProps) {
   const { t } = useTranslation();
   const { screenReader } = useServices();
   const styles = useStyles();
+  const throttleTap = useTapThrottle();
   const [input, setInput] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
   const hint = t('numberBomb.invalidGuess', { min: game.low + 1, max: game.high - 1 });
@@ -43,10 +45,14 @@ export function BombGuessForm({ game, onGuess }: BombGuessFormProps) {
           submitBehavior="submit"
           value={input}
           onChangeText={setInput}
-          onSubmitEditing={submitGuess}
+          onSubmitEditing={() => throttleTap(submitGuess)}
           style={[styles.input, isInvalid && styles.invalidInput]}
         />
-        <Button label={t('numberBomb.guess')} onPress={submitGuess} style={styles.button} />
+        <Button
+          label={t('numberBomb.guess')}
+          onPress={() => throttleTap(submitGuess)}
+          style={styles.button}
+        />
       </View>
       {isInvalid && (
         <AppText variant="caption" color="danger">

@@ -13,7 +13,9 @@ import { GLYPHS } from '@/styles/glyphs';
 export function BombOutcome({ game: { loss, secret, playerIndex } }: { game: BombGame }) {
   const { t } = useTranslation();
   const title = t('numberBomb.loser', { number: playerIndex + 1 });
-  const cause = t(loss === 'hit' ? 'numberBomb.hitCause' : 'numberBomb.corneredCause', { secret });
+  const cause = t(loss === 'hit' ? 'numberBomb.hitCause' : 'numberBomb.onlySecretLeftCause', {
+    secret,
+  });
   useAnnouncement(`${title}. ${cause}`);
 
   return (

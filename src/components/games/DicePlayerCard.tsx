@@ -49,7 +49,7 @@ export function DicePlayerCard(props: DicePlayerCardProps) {
       </View>
       <View style={styles.dice}>
         {Array.from({ length: diceCount }, (_, index) => (
-          <Die key={index} face={roll?.[index]} size={dieSize} />
+          <Die key={index} roll={roll} index={index} size={dieSize} />
         ))}
       </View>
     </Card>

@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import Svg, { Circle, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeContext';
+import type { Roll } from '@/domain/diceGame';
 import { BRAND_COLORS } from '@/styles/tokens';
 
 /** The pips of each face, as cells of a 3 × 3 grid in reading order. */
@@ -15,27 +16,39 @@ const PIP_CELLS: Record<number, number[]> = {
   6: [0, 2, 3, 5, 6, 8],
 };
 
-/** Tumbles when it gets a `face`. Without one it is drawn blank, not yet rolled. */
-export function Die({ face, size }: { face?: number; size: number }) {
+interface DieProps {
+  /** The die spins for each new roll, and is drawn blank without one. */
+  roll?: Roll;
+  index: number;
+  size: number;
+}
+
+export function Die({ roll, index, size }: DieProps) {
+  const face = roll?.[index];
   const { colors } = useTheme();
-  const tumble = useSharedValue(1);
-  const tumbleStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${(tumble.get() - 1) * 360}deg` }, { scale: 0.5 + tumble.get() / 2 }],
+  const rollProgress = useSharedValue(1);
+  const rollStyle = useAnimatedStyle(() => ({
+    transform: [
+      { rotate: `${(rollProgress.get() - 1) * 360}deg` },
+      { scale: 0.5 + rollProgress.get() / 2 },
+    ],
   }));
 
   useEffect(() => {
-    if (face === undefined) return;
-    tumble.set(0);
-    tumble.set(withTiming(1, { duration: 360 }));
-  }, [face, tumble]);
+    if (!roll) return;
+    rollProgress.set(0);
+    rollProgress.set(withTiming(1, { duration: 360 }));
+  }, [roll, rollProgress]);
 
   // On Chinese dice the one and the four are red.
   const pipColor = face === 1 || face === 4 ? BRAND_COLORS.vermilion : BRAND_COLORS.navy;
 
   return (
-    <Animated.View style={tumbleStyle}>
+    <Animated.View style={rollStyle}>
       <Svg width={size} height={size} viewBox="0 0 64 64">
         <Rect
+          // On iOS a removed `strokeDasharray` keeps its old value, so the shape is remounted.
+          key={face ? 'rolled' : 'blank'}
           x={1}
           y={1}
           width={62}

@@ -1,26 +1,23 @@
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import { useKeepAwakeWhileFocused } from '@/hooks/useKeepAwakeWhileFocused';
 
-/** The frame of every game screen: it pins the no-pressure line and keeps the display awake. */
-export function GameScreen({ footer, ...screenProps }: ComponentProps<typeof Screen>) {
-  const { t } = useTranslation();
-  useKeepAwakeWhileFocused();
+import { ForFunNotice } from './ForFunNotice';
 
-  return (
-    <Screen
-      {...screenProps}
-      footer={
-        <>
-          {footer}
-          <AppText variant="footnote" color="textSecondary" scaling="limited" isCentered>
-            {t('games.forFunOnly')}
-          </AppText>
-        </>
-      }
-    />
+interface GameScreenProps extends ComponentProps<typeof Screen> {
+  /** The keyboard covers the footer, so there is none, and `children` must hold `ForFunNotice`. */
+  hasKeyboard?: boolean;
+}
+
+/** The frame of every game screen: it pins `ForFunNotice` and keeps the display awake. */
+export function GameScreen({ footer, hasKeyboard, ...screenProps }: GameScreenProps) {
+  useKeepAwakeWhileFocused();
+  const footerWithNotice = (
+    <>
+      {footer}
+      <ForFunNotice />
+    </>
   );
+  return <Screen {...screenProps} footer={hasKeyboard ? undefined : footerWithNotice} />;
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,18 +8,19 @@ import { GoldFlecks } from '@/components/ui/GoldFlecks';
 import { HeaderButton } from '@/components/ui/Header';
 import { Seal } from '@/components/ui/Seal';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useSearchAction } from '@/hooks/useSearchAction';
 import { useSettings } from '@/hooks/useSettings';
 import { GLYPHS } from '@/styles/glyphs';
 import { BRAND_COLORS, CONTENT_COLUMN, GUTTER, SPACING } from '@/styles/tokens';
 
 import { Mountains } from './Mountains';
 
-/** How far the first card of Home reaches up over the hero. */
+/** The height by which Home's first card overlaps the hero. */
 export const HERO_OVERLAP = 32;
 
 export function HomeHero() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const searchAction = useSearchAction();
   const { colors, isDark } = useTheme();
   const [, updateSettings] = useSettings();
 
@@ -38,11 +38,7 @@ export function HomeHero() {
             </BrushText>
             <Seal text={GLYPHS.regionSeal} size={16} />
           </View>
-          <HeaderButton
-            icon="search"
-            label={t('search.title')}
-            onPress={() => navigation.navigate('Search')}
-          />
+          <HeaderButton {...searchAction} />
           <HeaderButton
             icon={isDark ? 'sunny' : 'moon'}
             label={t(isDark ? 'home.switchToDay' : 'home.switchToNight')}

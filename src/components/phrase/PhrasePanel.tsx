@@ -14,15 +14,15 @@ const HORIZONTAL_PADDING = SPACING.md;
 
 interface PhrasePanelProps {
   phrase: Phrase;
-  /** The share of the window's height that the Chinese may fill. */
-  heightShare: number;
+  /** The fraction of the window's height that the Chinese may fill. */
+  heightRatio: number;
 }
 
 /** A phrase on gold-flecked paper. In English it has pinyin above and the meaning below. */
-export function PhrasePanel({ phrase, heightShare }: PhrasePanelProps) {
+export function PhrasePanel({ phrase, heightRatio }: PhrasePanelProps) {
   const isEnglish = useLanguage() === 'en';
   const textWidth = useContentWidth() - 2 * HORIZONTAL_PADDING;
-  const textHeight = useWindowDimensions().height * heightShare;
+  const textHeight = useWindowDimensions().height * heightRatio;
 
   return (
     <Card isAccent style={styles.panel}>

@@ -13,7 +13,6 @@ import { BRAND_COLORS } from '@/styles/tokens';
 
 const DESIGN_WIDTH = 360;
 const PAPER_COLORS = ['#FFF9E3', '#F6EAC4', '#FBF3D9'] as const;
-const FRAME_COLOR = '#B8922A';
 
 /** Fills its parent with the gold-flecked card. Sizes are for a `width` of 360, and scale with it. */
 export function ShareCard({ width }: { width: number }) {
@@ -61,14 +60,19 @@ export function ShareCard({ width }: { width: number }) {
 function createStyles(unit: number) {
   return StyleSheet.create({
     paper: { flex: 1, padding: 12 * unit },
-    outerFrame: { flex: 1, padding: 3 * unit, borderWidth: 1.5 * unit, borderColor: FRAME_COLOR },
+    outerFrame: {
+      flex: 1,
+      padding: 3 * unit,
+      borderWidth: 1.5 * unit,
+      borderColor: BRAND_COLORS.darkGold,
+    },
     innerFrame: {
       flex: 1,
       justifyContent: 'space-between',
       paddingTop: 16 * unit,
       paddingBottom: 14 * unit,
       borderWidth: 0.5 * unit,
-      borderColor: FRAME_COLOR,
+      borderColor: BRAND_COLORS.darkGold,
     },
     title: { color: BRAND_COLORS.navy },
     subtitle: {

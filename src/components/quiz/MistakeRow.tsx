@@ -9,35 +9,34 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { TaggedRow } from '@/components/ui/TaggedRow';
-import { useRecords } from '@/contexts/RecordsContext';
-import { useShowSnackbar } from '@/contexts/SnackbarContext';
-import { addMistake, removeMistake, type MistakeEntry } from '@/domain/mistakes';
+import type { MistakeEntry } from '@/domain/mistakes';
 import { useOpenEntry } from '@/hooks/useOpenEntry';
+import type { UndoableRemoval } from '@/hooks/useUndoableRemoval';
 import { SPACING } from '@/styles/tokens';
+import type { Mistake } from '@/types/records';
 
-export const MistakeRow = memo(function MistakeRow({ mistake, question }: MistakeEntry) {
+interface MistakeRowProps extends MistakeEntry {
+  removal: UndoableRemoval<Mistake>;
+}
+
+export const MistakeRow = memo(function MistakeRow({
+  mistake,
+  question,
+  removal,
+}: MistakeRowProps) {
   const { t } = useTranslation();
-  const store = useRecords().mistakes;
-  const showSnackbar = useShowSnackbar();
   const openEntry = useOpenEntry();
 
-  function handleRemove() {
-    store.update((mistakes) => removeMistake(mistakes, question.id));
-    showSnackbar({
-      text: t('common.removed'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => store.update((mistakes) => addMistake(mistakes, mistake)),
-      },
-    });
-  }
-
   return (
-    <SwipeRow id={question.id} onRemove={handleRemove}>
+    <SwipeRow id={question.id} onRemove={() => removal.removeBySwipe(mistake)}>
       <Card testID={`mistake-${question.id}`} style={styles.card}>
         <View style={styles.header}>
           <Badge>{t('mistakes.missCount', { count: mistake.wrongCount })}</Badge>
-          <IconButton icon="trash-outline" label={t('mistakes.remove')} onPress={handleRemove} />
+          <IconButton
+            icon="trash-outline"
+            label={t('mistakes.remove')}
+            onPress={() => removal.removeByButton(mistake)}
+          />
         </View>
         <AppText variant="subtitle">{question.stem}</AppText>
         <TaggedRow

@@ -15,10 +15,11 @@ interface QuizOptionProps {
   text: string;
   /** Set after the answer, on the right option and on a wrongly chosen one. */
   verdict?: 'right' | 'wrong';
+  isAnswered: boolean;
   onPress: () => void;
 }
 
-export function QuizOption({ displayIndex, text, verdict, onPress }: QuizOptionProps) {
+export function QuizOption({ displayIndex, text, verdict, isAnswered, onPress }: QuizOptionProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -27,6 +28,7 @@ export function QuizOption({ displayIndex, text, verdict, onPress }: QuizOptionP
     <PressableCard
       testID="quiz-option"
       label={verdict ? `${text}, ${t(`quiz.verdicts.${verdict}`)}` : text}
+      aria-disabled={isAnswered}
       onPress={onPress}
       style={[styles.option, verdict && styles[verdict]]}
     >

@@ -16,7 +16,7 @@ import { TableTop } from './TableTop';
 const MIN_SIZE = { pressable: 256, static: 320 };
 const MAX_SIZE = 420;
 /** Leaves room under the table for a panel or a caption. */
-const WINDOW_HEIGHT_SHARE = 0.38;
+const WINDOW_HEIGHT_RATIO = 0.38;
 const NAME_WIDTH = { side: 52, other: 96 };
 
 interface RoundTableProps {
@@ -33,7 +33,7 @@ export function RoundTable({ seats, marks, onSeatPress, renderCenter }: RoundTab
   const language = useLanguage();
   const getSeatLabels = useSeatLabels();
   const minSize = onSeatPress ? MIN_SIZE.pressable : MIN_SIZE.static;
-  const maxSize = Math.max(minSize, useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
+  const maxSize = Math.max(minSize, useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   const size = Math.min(useContentWidth(), maxSize, MAX_SIZE);
   const badgeSize = Math.max(MIN_TARGET_SIZE, size * (seats.length > 10 ? 0.15 : 0.165));
   const seatRadius = (size - badgeSize) / 2;
@@ -83,7 +83,9 @@ export function RoundTable({ seats, marks, onSeatPress, renderCenter }: RoundTab
 
   return (
     <View style={styles.container}>
-      <View style={[styles.room, { width: size, height: size }, hasNames && styles.nameMargin]}>
+      <View
+        style={[styles.tableArea, { width: size, height: size }, hasNames && styles.nameMargin]}
+      >
         <View aria-hidden style={styles.tableTop}>
           <TableTop size={tableSize} />
         </View>
@@ -97,7 +99,7 @@ export function RoundTable({ seats, marks, onSeatPress, renderCenter }: RoundTab
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.sm },
-  room: { alignItems: 'center', justifyContent: 'center' },
+  tableArea: { alignItems: 'center', justifyContent: 'center' },
   nameMargin: { marginTop: SPACING.lg, marginBottom: SPACING.md },
   tableTop: {
     position: 'absolute',

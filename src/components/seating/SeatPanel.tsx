@@ -57,10 +57,14 @@ export const SeatPanel = memo(function SeatPanel({ seatRole, onClose }: SeatPane
     });
 
   return (
-    <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, animatedStyle]}>
+    <Animated.View
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      style={[styles.panel, animatedStyle]}
+    >
       <SheetSurface>
         <GestureDetector gesture={pan}>
-          <View collapsable={false} style={styles.grip}>
+          <View collapsable={false} style={styles.dragArea}>
             <View style={styles.handle} />
             <View style={styles.titleRow}>
               <AppText role="heading" variant="heading" scaling="limited" style={styles.title}>
@@ -99,7 +103,7 @@ export const SeatPanel = memo(function SeatPanel({ seatRole, onClose }: SeatPane
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { flexShrink: 1 },
-  grip: { paddingTop: SPACING.sm, paddingLeft: GUTTER, paddingRight: SPACING.sm },
+  dragArea: { paddingTop: SPACING.sm, paddingLeft: GUTTER, paddingRight: SPACING.sm },
   handle: {
     width: 40,
     height: 4,

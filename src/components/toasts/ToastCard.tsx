@@ -29,6 +29,8 @@ export const ToastCard = memo(function ToastCard(props: ToastCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const copyText = useCopyText();
+  const category = t(`toasts.categories.${toast.category}`);
+  const matchedKeywords = getSupportingTexts(`${toast.text}\n${category}`, toast.keywords, terms);
   const openPhraseCard = () => navigation.navigate('PhraseCard', { kind: 'toast', id: toast.id });
 
   return (
@@ -41,8 +43,10 @@ export const ToastCard = memo(function ToastCard(props: ToastCardProps) {
       <View style={styles.footer}>
         <View style={styles.badges}>
           {isRandomPick && <Badge>{t('toasts.randomPick')}</Badge>}
-          <Badge>{t(`toasts.categories.${toast.category}`)}</Badge>
-          {getSupportingTexts(toast.text, toast.keywords, terms).map((keyword) => (
+          <Badge>
+            <HighlightedText text={category} terms={terms} />
+          </Badge>
+          {matchedKeywords.map((keyword) => (
             <Badge key={keyword}>
               <HighlightedText text={keyword} terms={terms} />
             </Badge>

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -11,7 +11,10 @@ export function AppTextInput({ style, ...inputProps }: TextInputProps & { ref?: 
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accent}
+      // Android draws the selection opaque, behind the text. iOS takes its cursor from it too.
+      selectionColor={Platform.OS === 'android' ? colors.highlight : colors.accent}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       {...SCALING_PROPS.limited}
       {...inputProps}

@@ -14,7 +14,7 @@ interface EmptyStateProps {
   hint: string;
   /** Smaller and at the top, for a screen whose keyboard may be open. */
   isCompact?: boolean;
-  /** The actions that lead out of this state. */
+  /** The actions, shown under `hint`. */
   children?: ReactNode;
 }
 

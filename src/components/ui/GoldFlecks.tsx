@@ -8,9 +8,9 @@ import { BRAND_COLORS } from '@/styles/tokens';
 const CANVAS_WIDTH = 360;
 const CANVAS_HEIGHT = 480;
 const CORNER_COUNT = 5;
-const SHADES = [BRAND_COLORS.gold, BRAND_COLORS.paleGold, '#B8922A'];
+const SHADES = [BRAND_COLORS.gold, BRAND_COLORS.paleGold, BRAND_COLORS.darkGold];
 
-/** Returns the path of one irregular polygon. Most are specks; a few approach `maxRadius`. */
+/** Returns the path of one irregular polygon. Radii are skewed far below `maxRadius`. */
 function createFleckPath(maxRadius: number, random: Random): string {
   const centerX = random() * CANVAS_WIDTH;
   const centerY = random() * CANVAS_HEIGHT;
@@ -31,7 +31,7 @@ interface GoldFlecksProps {
   opacity?: number;
 }
 
-/** Gold leaf sprinkled over the parent view. The pattern is the same at every render. */
+/** `fleckCount` gold polygons over the parent view, at the same positions in every render. */
 export const GoldFlecks = memo(function GoldFlecks({
   fleckCount,
   maxRadius = 1.8,

@@ -8,9 +8,7 @@ export function Grid({ columnCount, children }: { columnCount: number; children:
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => (
-        <View style={[styles.cell, { flexBasis: `${Math.floor(100 / columnCount)}%` }]}>
-          {child}
-        </View>
+        <View style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}>{child}</View>
       ))}
     </View>
   );

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { CONTENT_COLUMN, GUTTER, SPACING } from '@/styles/tokens';
 
 interface ListBodyProps<Item> extends FlatListProps<Item> {
-  /** The list returns to its top whenever this value changes. */
+  /** The list returns to its top whenever this changes to a defined value. */
   scrollResetKey?: unknown;
 }
 
@@ -14,8 +14,9 @@ export function ListBody<Item>(props: ListBodyProps<Item>) {
   const listRef = useRef<FlatList<Item>>(null);
   const previousResetKey = useRef(scrollResetKey);
   useEffect(() => {
-    if (scrollResetKey === previousResetKey.current) return;
+    const hasChanged = scrollResetKey !== previousResetKey.current;
     previousResetKey.current = scrollResetKey;
+    if (!hasChanged || scrollResetKey === undefined) return;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 

@@ -8,10 +8,10 @@ import { SPACING } from '@/styles/tokens';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const RADIUS = 96;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const RING_RADIUS = 96;
+const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 /** A full circle that starts at the top and runs clockwise. */
-const ARC = `M100 ${100 - RADIUS}a${RADIUS} ${RADIUS} 0 0 1 0 ${2 * RADIUS}a${RADIUS} ${RADIUS} 0 0 1 0 ${-2 * RADIUS}`;
+const ARC = `M100 ${100 - RING_RADIUS}a${RING_RADIUS} ${RING_RADIUS} 0 0 1 0 ${2 * RING_RADIUS}a${RING_RADIUS} ${RING_RADIUS} 0 0 1 0 ${-2 * RING_RADIUS}`;
 
 interface RingProps {
   size: number;
@@ -34,7 +34,7 @@ export function Ring({ size, progress, children }: RingProps) {
           <Circle
             cx={100}
             cy={100}
-            r={RADIUS}
+            r={RING_RADIUS}
             fill={colors.accentSurface}
             stroke={colors.border}
             strokeWidth={7}

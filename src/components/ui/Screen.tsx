@@ -11,12 +11,12 @@ import { Deferred } from './Deferred';
 import { Header, type HeaderAction } from './Header';
 import { Snackbar } from './Snackbar';
 
-interface ScreenProps {
+interface ScreenFrameProps {
   title: string;
-  /** `tab` has no way back and sits on the tab bar; `task` shows a cross in place of the arrow. */
+  /** `page` has a back button and `task` a close button. `tab` has neither, and no bottom inset. */
   kind?: 'page' | 'tab' | 'task';
   action?: HeaderAction;
-  /** Pinned under the body, within reach of a thumb. */
+  /** Pinned to the bottom of the screen, under the body. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -25,7 +25,7 @@ interface ScreenProps {
  * The frame of a screen: header, body and footer, clear of the system bars. The header commits
  * first, so that the screen's transition starts while the rest renders.
  */
-export function Screen({ title, kind = 'page', action, footer, children }: ScreenProps) {
+export function Screen({ title, kind = 'page', action, footer, children }: ScreenFrameProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();

@@ -1,4 +1,4 @@
-import { createContext, use, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { createContext, useImperativeHandle, useRef, type Ref } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -10,7 +10,7 @@ import {
 
 import { CONTENT_COLUMN, GUTTER, SPACING } from '@/styles/tokens';
 
-const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
+export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
 
 interface ScrollBodyProps extends Omit<ScrollViewProps, 'style' | 'contentContainerStyle'> {
   ref?: Ref<ScrollView | null>;
@@ -41,19 +41,6 @@ export function ScrollBody({ ref, contentStyle, children, ...scrollProps }: Scro
         <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
       </View>
     </ScrollView>
-  );
-}
-
-/** While `isActive`, scrolls the enclosing `ScrollBody` to `children` once they are laid out. */
-export function ScrollTarget({ isActive, children }: { isActive: boolean; children: ReactNode }) {
-  const scrollToView = use(ScrollToViewContext);
-  const viewRef = useRef<View>(null);
-  if (!isActive) return children;
-
-  return (
-    <View ref={viewRef} onLayout={() => viewRef.current && scrollToView?.(viewRef.current)}>
-      {children}
-    </View>
   );
 }
 

@@ -40,6 +40,8 @@ export function SearchField({ ref, label, autoFocus, onChangeText }: SearchField
 
   function clearText() {
     inputRef.current?.clear();
+    // Android applies `defaultValue` again at the next layout, unless the user has typed.
+    setPreset({ ...preset, text: '' });
     reportText('');
   }
 

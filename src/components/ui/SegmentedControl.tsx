@@ -22,7 +22,7 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" style={styles.track}>
+    <View role="radiogroup" collapsable={false} style={styles.track}>
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/hooks/createThemedStyles';
@@ -13,7 +13,7 @@ export function SheetSurface({ children }: { children: ReactNode }) {
 }
 
 interface ModalSheetProps {
-  /** Called on Android's back button and on VoiceOver's escape gesture. */
+  /** Called on a tap on the scrim, on Android's back and on VoiceOver's escape gesture. */
   onRequestClose?: () => void;
   /** Pinned under the scrolling `children`. */
   footer: ReactNode;
@@ -34,9 +34,18 @@ export function ModalSheet({ onRequestClose, footer, children }: ModalSheetProps
       onRequestClose={onRequestClose}
     >
       <View
+        // A flattened view would not receive the escape gesture from its children.
+        collapsable={false}
         onAccessibilityEscape={onRequestClose}
         style={[styles.scrim, { paddingTop: insets.top + SPACING.lg }]}
       >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          focusable={false}
+          onPress={onRequestClose}
+          style={StyleSheet.absoluteFill}
+        />
         <SheetSurface>
           <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
             {children}

@@ -4,10 +4,10 @@ export const BRAND_COLORS = {
   deepNavy: '#12194D',
   gold: '#D4AF37',
   paleGold: '#E6C76B',
+  darkGold: '#B8922A',
   deepGold: '#8A5A06',
   vermilion: '#B42318',
   ivory: '#FFFCF0',
-  ink: '#12100A',
   slate: '#565D6B',
 } as const;
 
