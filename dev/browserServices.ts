@@ -2,7 +2,11 @@ import type { Services } from '@/contexts/ServicesContext';
 import type { CaptureService } from '@/services/capture';
 import { deviceDialer } from '@/services/dialer';
 
+import { cancelClickAfterDrag } from './cancelClickAfterDrag';
+
 const DEFAULT_FONT_SIZE = 16;
+
+cancelClickAfterDrag();
 
 function downloadFile(uri: string, fileName: string): void {
   const link = document.createElement('a');

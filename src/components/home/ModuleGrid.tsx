@@ -7,9 +7,12 @@ import { AppText } from '@/components/ui/AppText';
 import { PressableCard } from '@/components/ui/Card';
 import { GlyphTile } from '@/components/ui/GlyphTile';
 import { Grid } from '@/components/ui/Grid';
+import { useContentWidth } from '@/hooks/useContentWidth';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { GLYPHS } from '@/styles/glyphs';
 import { SPACING } from '@/styles/tokens';
+
+const WIDE_CONTENT_WIDTH = 520;
 
 const MODULES = [
   { key: 'quickReference', screen: 'QuickReference' },
@@ -28,6 +31,7 @@ export function ModuleGrid() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const isWide = useContentWidth() >= WIDE_CONTENT_WIDTH;
 
   function openModule(screen: (typeof MODULES)[number]['screen']) {
     if (screen === 'Toasts') navigation.navigate('Tabs', { screen });
@@ -47,10 +51,14 @@ export function ModuleGrid() {
           key={key}
           label={t(`${key}.title`)}
           onPress={() => openModule(screen)}
-          style={styles.tile}
+          style={[styles.tile, isWide && styles.wideTile]}
         >
-          <GlyphTile glyph={GLYPHS[key]} size={54} tone={index === 0 ? 'solid' : 'tint'} />
-          <AppText variant="label" isCentered style={styles.label}>
+          <GlyphTile
+            glyph={GLYPHS[key]}
+            size={isWide ? 88 : 54}
+            tone={index === 0 ? 'solid' : 'tint'}
+          />
+          <AppText variant={isWide ? 'bodyStrong' : 'label'} isCentered style={styles.label}>
             {t(`${key}.title`)}
           </AppText>
         </PressableCard>
@@ -61,5 +69,6 @@ export function ModuleGrid() {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 2, paddingVertical: SPACING.md },
+  wideTile: { gap: SPACING.lg, paddingVertical: SPACING.xxxl },
   label: { alignSelf: 'stretch' },
 });

@@ -100,7 +100,7 @@ export function RoundTable({ seats, marks, onSeatPress, renderCenter }: RoundTab
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: SPACING.sm },
   tableArea: { alignItems: 'center', justifyContent: 'center' },
-  nameMargin: { marginTop: SPACING.lg, marginBottom: SPACING.md },
+  nameMargin: { marginVertical: SPACING.lg },
   tableTop: {
     position: 'absolute',
     borderRadius: RADIUS.pill,

@@ -3,6 +3,9 @@ import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { CONTENT_COLUMN, GUTTER, SPACING } from '@/styles/tokens';
 
+/** Lets the last row scroll clear of a snackbar. */
+const SNACKBAR_CLEARANCE = 72;
+
 interface ListBodyProps<Item> extends FlatListProps<Item> {
   /** The list returns to its top whenever this changes to a defined value. */
   scrollResetKey?: unknown;
@@ -35,5 +38,11 @@ export function ListBody<Item>(props: ListBodyProps<Item>) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...CONTENT_COLUMN, flexGrow: 1, gap: SPACING.md, padding: GUTTER },
+  content: {
+    ...CONTENT_COLUMN,
+    flexGrow: 1,
+    gap: SPACING.md,
+    padding: GUTTER,
+    paddingBottom: SNACKBAR_CLEARANCE,
+  },
 });

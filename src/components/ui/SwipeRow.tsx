@@ -28,10 +28,7 @@ export function SwipeRow({ id, onRemove, children }: SwipeRowProps) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get() }],
-    pointerEvents: offset.get() === 0 ? 'auto' : 'none',
-  }));
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   const pan = Gesture.Pan()
     .withTestId(`swipe-${id}`)
