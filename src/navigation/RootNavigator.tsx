@@ -23,6 +23,13 @@ function renderScreen<Name extends PushedScreenName>(name: Name) {
 
 const PUSHED_SCREENS = (Object.keys(SCREEN_LOADERS) as PushedScreenName[]).map(renderScreen);
 
+const PRELOAD_DELAY_MS = 100;
+
+/** Evaluates the animation library after Home's first paint, so that no later tap waits for it. */
+function schedulePreload(): void {
+  setTimeout(() => require('react-native-reanimated'), PRELOAD_DELAY_MS);
+}
+
 export function RootNavigator() {
   const { colors, isDark } = useTheme();
   const navigationTheme = useMemo(() => {
@@ -31,7 +38,11 @@ export function RootNavigator() {
   }, [colors, isDark]);
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={schedulePreload}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {PUSHED_SCREENS}

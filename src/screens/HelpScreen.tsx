@@ -12,9 +12,9 @@ import { useSearchAction } from '@/hooks/useSearchAction';
 import { GLYPHS } from '@/styles/glyphs';
 
 const GUIDES = [
+  { key: 'safety', screen: 'Safety', tone: 'danger' },
   { key: 'situations', screen: 'Situations', tone: 'tint' },
   { key: 'glossary', screen: 'Glossary', tone: 'tint' },
-  { key: 'safety', screen: 'Safety', tone: 'danger' },
 ] as const;
 
 export function HelpScreen() {
@@ -32,20 +32,20 @@ export function HelpScreen() {
           kind="decline"
           entries={declines.map(({ id, glyph, reason }) => ({ id, glyph, title: reason }))}
         />
-        <SectionTitle>{t('help.guides')}</SectionTitle>
-        {GUIDES.map(({ key, screen, tone }) => (
-          <ActionRow
-            key={key}
-            glyph={GLYPHS[key]}
-            tone={tone}
-            title={t(`${key}.title`)}
-            subtitle={t(`${key}.summary`)}
-            onPress={() => navigation.navigate(screen)}
-          />
-        ))}
+        <SectionTitle>{t('help.waiterCards')}</SectionTitle>
+        <PhraseCardGrid kind="waiter" entries={waiterCards} />
         <Deferred>
-          <SectionTitle>{t('help.waiterCards')}</SectionTitle>
-          <PhraseCardGrid kind="waiter" entries={waiterCards} />
+          <SectionTitle>{t('help.guides')}</SectionTitle>
+          {GUIDES.map(({ key, screen, tone }) => (
+            <ActionRow
+              key={key}
+              glyph={GLYPHS[key]}
+              tone={tone}
+              title={t(`${key}.title`)}
+              subtitle={t(`${key}.summary`)}
+              onPress={() => navigation.navigate(screen)}
+            />
+          ))}
         </Deferred>
       </ScrollBody>
     </Screen>

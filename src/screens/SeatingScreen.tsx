@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/types/navigation';
 
 /** In a window shorter than this, the panel may also cover the door marker. */
 const SHORT_WINDOW_HEIGHT = 700;
-const DOOR_MARKER_HEIGHT = 28;
+const DOOR_MARKER_HEIGHT = 26;
 
 export function SeatingScreen({ route }: ScreenProps<'Seating'>) {
   const { t } = useTranslation();

@@ -25,7 +25,7 @@ export function BombGuessList({ game: { guesses, secret } }: { game: BombGame })
         ) : (
           [...guesses].reverse().map(({ playerIndex, value }) => (
             <View key={value} accessible style={styles.row}>
-              <AppText style={styles.cell}>
+              <AppText scaling="limited" style={styles.cell}>
                 {t('games.player', { number: playerIndex + 1 })}
               </AppText>
               <AppText variant="title" color="accentText">

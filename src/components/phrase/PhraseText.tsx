@@ -6,8 +6,8 @@ import type { Phrase } from '@/types/content';
 
 const METRICS = {
   /** A cell is at least as wide as a long syllable such as "zhuāng" at 12 pt. */
-  withPinyin: { rowAspect: 1.75, minCellWidth: 38, maxCellWidth: 76 },
-  plain: { rowAspect: 1.45, minCellWidth: 30, maxCellWidth: 76 },
+  withPinyin: { rowAspect: 1.75, minCellWidth: 38, maxCellWidth: 104 },
+  plain: { rowAspect: 1.45, minCellWidth: 30, maxCellWidth: 104 },
 };
 
 interface PhraseTextProps {

@@ -83,6 +83,12 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: SPACING.md, paddingRight: SPACING.xs, paddingBottom: SPACING.xs },
   text: { justifyContent: 'center', paddingRight: SPACING.md },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  badges: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  badges: {
+    paddingVertical: SPACING.xs,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
+  },
   actions: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -65,6 +65,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xl,
     borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.accentBorder,
     backgroundColor: colors.snackbar,
     boxShadow: SHADOWS.raised,
   },
