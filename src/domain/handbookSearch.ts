@@ -1,4 +1,4 @@
-import type { EntryReference } from '@/types/content';
+import type { EntryKind, EntryReference } from '@/types/content';
 
 import { findItems, normalizeText, type IndexedItem } from './search';
 
@@ -54,27 +54,30 @@ export function resolveTerms({ documents, vocabulary }: HandbookIndex, terms: st
   });
 }
 
-/** Whether `term` occurs other than inside a Latin word, as "eat" does inside "seat". */
-function hasWordStart(text: string, term: string): boolean {
-  for (let index = text.indexOf(term); index !== -1; index = text.indexOf(term, index + 1)) {
-    const previousCharacter = text.charAt(index - 1);
-    if (previousCharacter < 'a' || previousCharacter > 'z') return true;
-  }
-  return false;
+/** Returns a test for `term` at the start of a word, so that "eat" does not match "seat". */
+function createWordStartTest(term: string): (text: string) => boolean {
+  if (!/^[a-z]+$/.test(term)) return (text) => text.includes(term);
+  const pattern = new RegExp(`\\b${term}`);
+  return (text) => pattern.test(text);
 }
 
-/** Returns the index of the first tier in which every term starts a word, or else the tier count. */
-function getMatchRank({ tiers }: RankedDocument, terms: string[]): number {
-  const rank = tiers.findIndex((text) => terms.every((term) => hasWordStart(text, term)));
-  return rank === -1 ? tiers.length : rank;
-}
-
-/** Returns the matches grouped by kind. Groups, and matches within a group, are sorted by rank. */
+/**
+ * Returns the matches grouped by kind. Groups, and matches within a group, are sorted by rank: the
+ * index of the first tier in which every term starts a word.
+ */
 export function searchHandbook(index: HandbookIndex, terms: string[]): SearchDocument[] {
-  const documents = findItems(index.documents, terms)
-    .map((match) => ({ document: match.document, rank: getMatchRank(match, terms) }))
-    .sort((first, second) => first.rank - second.rank)
-    .map(({ document }) => document);
-  const kinds = [...new Set(documents.map(({ kind }) => kind))];
-  return kinds.flatMap((kind) => documents.filter((document) => document.kind === kind));
+  const tests = terms.map(createWordStartTest);
+  const hasAllWordStarts = (text: string) => tests.every((test) => test(text));
+  const matches = findItems(index.documents, terms).map(({ document, tiers }) => {
+    const tierIndex = tiers.findIndex(hasAllWordStarts);
+    return { document, rank: tierIndex === -1 ? tiers.length : tierIndex };
+  });
+
+  const groups = new Map<EntryKind, SearchDocument[]>();
+  for (const { document } of matches.sort((first, second) => first.rank - second.rank)) {
+    const group = groups.get(document.kind) ?? [];
+    group.push(document);
+    groups.set(document.kind, group);
+  }
+  return [...groups.values()].flat();
 }

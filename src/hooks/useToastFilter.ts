@@ -32,7 +32,7 @@ export function useToastFilter() {
     randomToast,
     changeQuery(query: string) {
       setQuery(query);
-      setRandomToastId(undefined);
+      if (randomToastId) setRandomToastId(undefined);
     },
     selectCategory(nextCategory: CategoryId | undefined) {
       setCategory(nextCategory);

@@ -25,8 +25,9 @@ const PUSHED_SCREENS = (Object.keys(SCREEN_LOADERS) as PushedScreenName[]).map(r
 
 const PRELOAD_DELAY_MS = 100;
 
-/** Evaluates the animation library after Home's first paint, so that no later tap waits for it. */
+/** Evaluates the two largest libraries after Home's first paint, so that no tap waits for them. */
 function schedulePreload(): void {
+  setTimeout(() => require('react-native').FlatList, PRELOAD_DELAY_MS);
   setTimeout(() => require('react-native-reanimated'), PRELOAD_DELAY_MS);
 }
 

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +11,7 @@ import { useContentWidth } from '@/hooks/useContentWidth';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { GLYPHS } from '@/styles/glyphs';
 import { SPACING } from '@/styles/tokens';
+import type { StackParamList, TabParamList } from '@/types/navigation';
 
 const WIDE_CONTENT_WIDTH = 520;
 
@@ -29,18 +30,13 @@ const MODULES = [
 /** The nine tiles. With large text they become rows, so that no label breaks inside a word. */
 export function ModuleGrid() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<NavigationProp<StackParamList & TabParamList>>();
   const isLargeText = useIsLargeText();
   const isWide = useContentWidth() >= WIDE_CONTENT_WIDTH;
 
-  function openModule(screen: (typeof MODULES)[number]['screen']) {
-    if (screen === 'Toasts') navigation.navigate('Tabs', { screen });
-    else navigation.navigate(screen);
-  }
-
   if (isLargeText) {
     return MODULES.map(({ key, screen }) => (
-      <ActionRow key={key} title={t(`${key}.title`)} onPress={() => openModule(screen)} />
+      <ActionRow key={key} title={t(`${key}.title`)} onPress={() => navigation.navigate(screen)} />
     ));
   }
 
@@ -50,7 +46,7 @@ export function ModuleGrid() {
         <PressableCard
           key={key}
           label={t(`${key}.title`)}
-          onPress={() => openModule(screen)}
+          onPress={() => navigation.navigate(screen)}
           style={[styles.tile, isWide && styles.wideTile]}
         >
           <GlyphTile
