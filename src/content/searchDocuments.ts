@@ -30,7 +30,7 @@ function createTermDocuments(language: Language): SearchDocument[] {
   });
 }
 
-/** Returns every entry of the handbook but the quiz. Among equal matches, earlier kinds lead. */
+/** Returns every entry of the handbook but the quiz. Matches of equal rank keep this order. */
 export function getSearchDocuments(language: Language): SearchDocument[] {
   return [
     ...createDocuments('decline', getCollection('declines', language), (decline) => [

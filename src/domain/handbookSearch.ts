@@ -54,7 +54,7 @@ export function resolveTerms({ documents, vocabulary }: HandbookIndex, terms: st
   });
 }
 
-/** Returns a test for `term` at the start of a word, so that "eat" does not match "seat". */
+/** Returns a test for `term` at the start of a word, which "eat" fails in "seat". */
 function createWordStartTest(term: string): (text: string) => boolean {
   if (!/^[a-z]+$/.test(term)) return (text) => text.includes(term);
   const pattern = new RegExp(`\\b${term}`);

@@ -48,19 +48,17 @@ export function findItems<Item>(index: readonly IndexedItem<Item>[], terms: stri
     .map(({ item }) => item);
 }
 
-/** Returns the terms that `text` does not contain. */
-function getMissingTerms(text: string, terms: string[]): string[] {
-  const normalizedText = normalizeText(text);
-  return terms.filter((term) => !normalizedText.includes(term));
-}
-
 /** Returns the `candidates` that must be shown beside `visibleText` to account for every term. */
 export function getSupportingTexts(
   visibleText: string,
   candidates: readonly string[],
   terms: string[],
 ): string[] {
-  const supportingTexts = getMissingTerms(visibleText, terms).map((term) =>
+  if (terms.length === 0) return [];
+
+  const normalizedText = normalizeText(visibleText);
+  const missingTerms = terms.filter((term) => !normalizedText.includes(term));
+  const supportingTexts = missingTerms.map((term) =>
     candidates.find((candidate) => normalizeText(candidate).includes(term)),
   );
   return [...new Set(supportingTexts)].filter((text) => text !== undefined);

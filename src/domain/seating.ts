@@ -52,8 +52,7 @@ export function getOpenSeatLayout(headcount: number): SeatKind[] {
   });
 }
 
-function getJuniorSeatIndex(headcount: number): number {
-  const seats = getSeatLayout(headcount);
+function getJuniorSeatIndex(seats: SeatKind[], headcount: number): number {
   if (headcount === 6) return seats.indexOf('fourth-guest');
   if (headcount === 7) return seats.indexOf('third-host');
   if (headcount === 8) return seats.indexOf('fourth-host');
@@ -64,7 +63,7 @@ export function getReaderSeatIndex(readerSeat: ReaderSeat, headcount: number): n
   const seats = getSeatLayout(headcount);
   switch (readerSeat) {
     case 'junior':
-      return getJuniorSeatIndex(headcount);
+      return getJuniorSeatIndex(seats, headcount);
     case 'other-guest':
       return seats.indexOf('fourth-guest');
     case 'honour':

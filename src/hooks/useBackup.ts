@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 import { useRecords } from '@/contexts/RecordsContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { createBackup, parseBackup, type BackupError } from '@/domain/backup';
-import { addFavorites, planImport } from '@/domain/favorites';
+import { addFavorites, listFavorites, planImport } from '@/domain/favorites';
 
-import { useFavorites, useKnownToastIds } from './useFavorites';
+import { useKnownToastIds } from './useFavorites';
 import { useTapThrottle } from './useTapThrottle';
 
 /** Long enough for the share sheet to cover the buttons. */
@@ -30,12 +30,12 @@ export function useBackup(onReport: (report: BackupReport) => void) {
   const { t } = useTranslation();
   const { clipboard, textSharing } = useServices();
   const store = useRecords().favorites;
-  const favorites = useFavorites();
   const knownToastIds = useKnownToastIds();
   const throttleExport = useTapThrottle(EXPORT_INTERVAL_MS);
   const throttleImport = useTapThrottle();
 
   async function exportBackup() {
+    const favorites = listFavorites(store.getValue(), knownToastIds);
     const backup = createBackup(favorites.map(({ toastId }) => toastId));
     // Copied first, because some share targets refuse plain text.
     const isCopied = await hasSucceeded(clipboard.writeText(backup));

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { RankLadder } from '@/components/quiz/RankLadder';
+import { RankList } from '@/components/quiz/RankList';
 import { ScoreChart } from '@/components/quiz/ScoreChart';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Button } from '@/components/ui/Button';
@@ -45,8 +45,8 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>) {
           onPress={() => navigation.navigate('MistakeBook')}
         />
         <ScoreChart />
-        <SectionTitle>{t('quiz.rankLadder')}</SectionTitle>
-        <RankLadder />
+        <SectionTitle>{t('quiz.rankList')}</SectionTitle>
+        <RankList />
       </ScrollBody>
     </Screen>
   );

@@ -67,7 +67,7 @@ export function SeatingScreen({ route }: ScreenProps<'Seating'>) {
 
 const styles = StyleSheet.create({
   regions: { gap: SPACING.md },
-  // The panel never rises above this area, so it covers no seat.
+  // The panel is confined to this area, so it covers no seat.
   panelArea: {
     position: 'absolute',
     left: 0,

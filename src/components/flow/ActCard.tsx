@@ -11,7 +11,7 @@ import { getNumeralGlyph } from '@/styles/glyphs';
 import { BRAND_COLORS, RADIUS, SPACING } from '@/styles/tokens';
 import type { Act } from '@/types/content';
 
-/** One act beside its stretch of the timeline. With large text the card takes the full width. */
+/** One act beside its segment of the timeline. With large text the card takes the full width. */
 export const ActCard = memo(function ActCard({ act }: { act: Act }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();

@@ -15,7 +15,7 @@ import { TableTop } from './TableTop';
 
 const MIN_SIZE = { pressable: 256, static: 320 };
 const MAX_SIZE = 420;
-/** Leaves room under the table for a panel or a caption. */
+/** Limits the table's height, so that a panel or a caption fits under it. */
 const WINDOW_HEIGHT_RATIO = 0.38;
 const NAME_WIDTH = { side: 52, other: 96 };
 

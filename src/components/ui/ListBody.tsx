@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
-import { CONTENT_COLUMN, GUTTER, SPACING } from '@/styles/tokens';
+import { BODY_COLUMN } from '@/styles/tokens';
 
 /** Lets the last row scroll clear of a snackbar. */
 const SNACKBAR_CLEARANCE = 72;
@@ -38,11 +38,5 @@ export function ListBody<Item>(props: ListBodyProps<Item>) {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    ...CONTENT_COLUMN,
-    flexGrow: 1,
-    gap: SPACING.md,
-    padding: GUTTER,
-    paddingBottom: SNACKBAR_CLEARANCE,
-  },
+  content: { ...BODY_COLUMN, paddingBottom: SNACKBAR_CLEARANCE },
 });

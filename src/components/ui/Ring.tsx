@@ -15,7 +15,7 @@ const ARC = `M100 ${100 - RING_RADIUS}a${RING_RADIUS} ${RING_RADIUS} 0 0 1 0 ${2
 
 interface RingProps {
   size: number;
-  /** The gold share of the ring, from 0 to 1. It animates without a React render. */
+  /** The filled fraction of the ring, from 0 to 1. It animates without a React render. */
   progress: SharedValue<number>;
   children: ReactNode;
 }

@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { CONTENT_COLUMN, GUTTER, SPACING } from '@/styles/tokens';
+import { BODY_COLUMN, GUTTER } from '@/styles/tokens';
 
 export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
 
@@ -46,5 +46,5 @@ export function ScrollBody({ ref, contentStyle, children, ...scrollProps }: Scro
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  content: { ...CONTENT_COLUMN, flexGrow: 1, gap: SPACING.md, padding: GUTTER },
+  content: BODY_COLUMN,
 });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/hooks/createThemedStyles';
 import { CONTENT_COLUMN, GUTTER, RADIUS, SHADOWS, SPACING } from '@/styles/tokens';
 
-/** The rounded surface that rises from the bottom edge. It shrinks to fit its parent. */
+/** The rounded surface at the bottom edge. It shrinks to fit its parent. */
 export function SheetSurface({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

@@ -10,3 +10,6 @@ export const CONTENT_COLUMN = {
   maxWidth: MAX_CONTENT_WIDTH,
   alignSelf: 'center',
 } as const;
+
+/** The content column of a scrolling body: padded by the gutter, with its children 12 pt apart. */
+export const BODY_COLUMN = { ...CONTENT_COLUMN, flexGrow: 1, gap: SPACING.md, padding: GUTTER };

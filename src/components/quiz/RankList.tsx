@@ -12,7 +12,7 @@ import { SPACING } from '@/styles/tokens';
 const RANKS = ['novice', 'seasoned', 'master'] as const;
 
 /** The three ranks and the scores that earn them. */
-export function RankLadder() {
+export function RankList() {
   const { t } = useTranslation();
   return (
     <Grid columnCount={useIsLargeText() ? 1 : RANKS.length}>
